@@ -1,0 +1,45 @@
+import { computePins } from '../domain/pins';
+import { migrateDatabase } from './migrateDatabase';
+import { createPinRepository, type PinRepository } from './pinRepository';
+import { createRunRepository, type RunRepository } from './runRepository';
+import type { NewRun } from './runTypes';
+import { createSettingsRepository, type SettingsRepository } from './settingsRepository';
+import type { SqlDatabase } from './sqlDatabase';
+import { createTrackPointRepository, type TrackPointRepository } from './trackPointRepository';
+import { createTransactionRunner, type TransactionRunner } from './transactionRunner';
+
+export interface Repositories {
+  runs: RunRepository;
+  trackPoints: TrackPointRepository;
+  pins: PinRepository;
+  settings: SettingsRepository;
+  runInTransaction: TransactionRunner;
+  /** Stores all of the runs, with their summaries, points, pins and thumbnails, or none. */
+  saveRuns(newRuns: readonly NewRun[]): void;
+}
+
+/** Migrates `database` first, so it throws `NewerDatabaseError` for a newer release's file. */
+export function createRepositories(database: SqlDatabase): Repositories {
+  migrateDatabase(database);
+
+  const runs = createRunRepository(database);
+  const trackPoints = createTrackPointRepository(database);
+  const pins = createPinRepository(database);
+  const runInTransaction = createTransactionRunner(database);
+
+  function saveRun(run: NewRun): void {
+    if (run.points.length === 0) throw new RangeError(`Run ${run.id} has no points`);
+    runs.insertRun(run);
+    trackPoints.insertPoints(run.id, run.points);
+    pins.insertPins(run.id, computePins(run.points));
+  }
+
+  return {
+    runs,
+    trackPoints,
+    pins,
+    settings: createSettingsRepository(database),
+    runInTransaction,
+    saveRuns: (newRuns) => runInTransaction(() => newRuns.forEach(saveRun)),
+  };
+}

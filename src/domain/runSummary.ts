@@ -1,0 +1,83 @@
+import { computeDistanceM } from './geo';
+import type { RunSummary, TrackPoint } from './run';
+
+const DERIVED_SPEED_POINT_COUNT = 3;
+
+export function splitSegments(points: readonly TrackPoint[]): TrackPoint[][] {
+  const segments: TrackPoint[][] = [];
+  points.forEach((point, index) => {
+    if (index === 0 || point.segment !== points[index - 1].segment) segments.push([]);
+    segments[segments.length - 1].push(point);
+  });
+  return segments;
+}
+
+function computePathLengthM(segment: readonly TrackPoint[]): number {
+  let lengthM = 0;
+  for (let index = 1; index < segment.length; index++) {
+    lengthM += computeDistanceM(segment[index - 1], segment[index]);
+  }
+  return lengthM;
+}
+
+function computeDurationS(segment: readonly TrackPoint[]): number {
+  return (segment[segment.length - 1].t - segment[0].t) / 1000;
+}
+
+export function computeAverageSpeedMps(distanceM: number, durationS: number): number {
+  return durationS > 0 ? distanceM / durationS : 0;
+}
+
+/** Path length over time across the 3 points around each point, within its segment. */
+function computeDerivedSpeeds(points: readonly TrackPoint[]): number[] {
+  return splitSegments(points).flatMap((segment) =>
+    segment.map((_, index) => {
+      const start = Math.max(0, Math.min(index - 1, segment.length - DERIVED_SPEED_POINT_COUNT));
+      const span = segment.slice(start, start + DERIVED_SPEED_POINT_COUNT);
+      return computeAverageSpeedMps(computePathLengthM(span), computeDurationS(span));
+    }),
+  );
+}
+
+/** The speed to display at each point: the device's, or the derived one where that is missing. */
+export function computePointSpeeds(points: readonly TrackPoint[]): number[] {
+  const hasMissingSpeed = points.some((point) => point.speedMps === null);
+  const derivedSpeeds = hasMissingSpeed ? computeDerivedSpeeds(points) : [];
+  return points.map((point, index) => point.speedMps ?? derivedSpeeds[index]);
+}
+
+/**
+ * The speed with which each point counts towards the top speed. Position noise inflates derived
+ * speeds, so they count only when most points lack a device speed.
+ */
+export function computeTopSpeedCandidates(points: readonly TrackPoint[]): number[] {
+  const deviceSpeeds = points.map((point) => point.speedMps ?? 0);
+  const missingCount = points.filter((point) => point.speedMps === null).length;
+  if (missingCount <= points.length / 2) return deviceSpeeds;
+  return computeDerivedSpeeds(points).map((speed, index) => Math.max(speed, deviceSpeeds[index]));
+}
+
+function computeVerticalDropM(points: readonly TrackPoint[]): number | null {
+  let highestM = -Infinity;
+  let lowestM = Infinity;
+  for (const { altitudeM } of points) {
+    if (altitudeM === null) continue;
+    highestM = Math.max(highestM, altitudeM);
+    lowestM = Math.min(lowestM, altitudeM);
+  }
+  return highestM >= lowestM ? highestM - lowestM : null;
+}
+
+/** The server computes the same figures; test-vectors/run-summary.json holds both to them. */
+export function computeRunSummary(points: readonly TrackPoint[]): RunSummary {
+  const segments = splitSegments(points);
+  const distanceM = segments.reduce((sum, segment) => sum + computePathLengthM(segment), 0);
+  const movingTimeS = segments.reduce((sum, segment) => sum + computeDurationS(segment), 0);
+  return {
+    distanceM,
+    movingTimeS,
+    maxSpeedMps: computeTopSpeedCandidates(points).reduce((max, speed) => Math.max(max, speed), 0),
+    avgSpeedMps: computeAverageSpeedMps(distanceM, movingTimeS),
+    verticalDropM: computeVerticalDropM(points),
+  };
+}
