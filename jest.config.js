@@ -1,0 +1,46 @@
+const ES_MODULE_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@gorhom',
+  '@bugsnag',
+  'expo',
+  '@expo',
+  'd3-',
+  'internmap',
+  'flatbush',
+  'flatqueue',
+];
+
+const sharedConfig = {
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
+    '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
+  ],
+};
+
+function createAdapterProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/platform/**/*.test.{ts,tsx}'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['<rootDir>/src/platform/'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.ts'],
+    },
+    createAdapterProject('ios'),
+    createAdapterProject('android'),
+  ],
+};
