@@ -1,6 +1,6 @@
 /**
  * The script at index N takes the schema from version N to N + 1. A released script never changes:
- * append a new one, also for a change to the JSON in `recording_session` or `recording_outcomes`.
+ * append a new one, also for a change to the JSON in `recording_session`.
  */
 export const MIGRATIONS: readonly string[] = [
   `
@@ -90,11 +90,6 @@ export const MIGRATIONS: readonly string[] = [
     accuracy_m REAL,
     altitude_m REAL,
     segment INTEGER NOT NULL
-  );
-
-  CREATE TABLE recording_outcomes (
-    id INTEGER PRIMARY KEY AUTOINCREMENT,
-    outcome_json TEXT NOT NULL
   );
   `,
 ];

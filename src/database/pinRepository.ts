@@ -1,6 +1,6 @@
-import type { Pin } from '../domain/run';
 import { insertRows } from './insertRows';
 import type { SqlDatabase } from './sqlDatabase';
+import type { Pin } from '../domain/run';
 
 export interface PinRepository {
   getPins(runId: string): Pin[];

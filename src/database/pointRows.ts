@@ -1,5 +1,5 @@
-import type { TrackPoint } from '../domain/run';
 import type { SqlRow } from './insertRows';
+import type { TrackPoint } from '../domain/run';
 
 /** Selects a `TrackPoint` from `track_points` or `recording_points`. */
 export const POINT_COLUMNS =

@@ -1,18 +1,28 @@
-import { computePins } from '../domain/pins';
 import { migrateDatabase } from './migrateDatabase';
 import { createPinRepository, type PinRepository } from './pinRepository';
+import {
+  createRecordingPointRepository,
+  type RecordingPointRepository,
+} from './recordingPointRepository';
+import {
+  createRecordingSessionRepository,
+  type RecordingSessionRepository,
+} from './recordingSessionRepository';
 import { createRunRepository, type RunRepository } from './runRepository';
 import type { NewRun } from './runTypes';
 import { createSettingsRepository, type SettingsRepository } from './settingsRepository';
 import type { SqlDatabase } from './sqlDatabase';
 import { createTrackPointRepository, type TrackPointRepository } from './trackPointRepository';
 import { createTransactionRunner, type TransactionRunner } from './transactionRunner';
+import { computePins } from '../domain/pins';
 
 export interface Repositories {
   runs: RunRepository;
   trackPoints: TrackPointRepository;
   pins: PinRepository;
   settings: SettingsRepository;
+  recordingSession: RecordingSessionRepository;
+  recordingPoints: RecordingPointRepository;
   runInTransaction: TransactionRunner;
   /** Stores all of the runs, with their summaries, points, pins and thumbnails, or none. */
   saveRuns(newRuns: readonly NewRun[]): void;
@@ -39,6 +49,8 @@ export function createRepositories(database: SqlDatabase): Repositories {
     trackPoints,
     pins,
     settings: createSettingsRepository(database),
+    recordingSession: createRecordingSessionRepository(database),
+    recordingPoints: createRecordingPointRepository(database),
     runInTransaction,
     saveRuns: (newRuns) => runInTransaction(() => newRuns.forEach(saveRun)),
   };

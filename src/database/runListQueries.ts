@@ -1,7 +1,7 @@
-import type { Coordinate } from '../domain/geo';
 import { computeBounds, selectRuns } from './runRows';
 import type { ComparisonCandidate, PageRequest, RunPage, StoredRun } from './runTypes';
 import type { SqlDatabase } from './sqlDatabase';
+import type { Coordinate } from '../domain/geo';
 
 /** About 50 m of latitude: two lines down one road differ by that much GPS error at most. */
 const SAME_HILL_MARGIN_DEGREES = 0.0005;

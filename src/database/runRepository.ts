@@ -1,10 +1,10 @@
-import type { Run, Sport } from '../domain/run';
 import { insertRows } from './insertRows';
 import { createRunListQueries, type RunListQueries } from './runListQueries';
 import { encodeRun } from './runRows';
 import { createRunStatsQueries, type RunStatsQueries } from './runStatsQueries';
 import type { NewRun } from './runTypes';
 import type { SqlDatabase, SqlValue } from './sqlDatabase';
+import type { Run, Sport } from '../domain/run';
 
 export interface RunRepository extends RunListQueries, RunStatsQueries {
   /** Writes the `runs` row alone. `Repositories.saveRuns` stores a whole run. */

@@ -1,9 +1,9 @@
-import type { Coordinate } from '../domain/geo';
-import { computeRunSummary } from '../domain/runSummary';
-import { createThumbnail } from '../domain/thumbnail';
 import type { SqlRow } from './insertRows';
 import type { NewRun, StoredRun } from './runTypes';
 import type { SqlDatabase, SqlValue } from './sqlDatabase';
+import type { Coordinate } from '../domain/geo';
+import { computeRunSummary } from '../domain/runSummary';
+import { createThumbnail } from '../domain/thumbnail';
 
 /** The fields whose SQLite representation differs from their type in `StoredRun`. */
 interface EncodedFields {

@@ -1,7 +1,7 @@
-import { SPORTS, type Sport } from '../domain/run';
 import { selectRuns } from './runRows';
 import type { RunStats, RunTotals, StoredRun } from './runTypes';
 import type { SqlDatabase } from './sqlDatabase';
+import { SPORTS, type Sport } from '../domain/run';
 
 const TOTALS_COLUMNS = `
   COUNT(*) AS runCount, TOTAL(distance_m) AS distanceM, TOTAL(moving_time_s) AS movingTimeS,

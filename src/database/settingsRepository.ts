@@ -1,5 +1,5 @@
-import type { Settings } from '../domain/settings';
 import type { SqlDatabase } from './sqlDatabase';
+import type { Settings } from '../domain/settings';
 
 export interface SettingsRepository {
   /** A setting that was never written takes its value from `defaults`. */

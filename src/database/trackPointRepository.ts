@@ -1,7 +1,7 @@
-import type { TrackPoint } from '../domain/run';
 import { insertRows } from './insertRows';
 import { encodePoint, POINT_COLUMNS } from './pointRows';
 import type { SqlDatabase } from './sqlDatabase';
+import type { TrackPoint } from '../domain/run';
 
 export interface TrackPointRepository {
   getPoints(runId: string): TrackPoint[];

@@ -46,14 +46,16 @@ export function computePointSpeeds(points: readonly TrackPoint[]): number[] {
   return points.map((point, index) => point.speedMps ?? derivedSpeeds[index]);
 }
 
-/**
- * The speed with which each point counts towards the top speed. Position noise inflates derived
- * speeds, so they count only when most points lack a device speed.
- */
+/** Position noise inflates derived speeds, so they count for top speed only when this holds. */
+export function isSpeedMostlyMissing(missingCount: number, pointCount: number): boolean {
+  return missingCount > pointCount / 2;
+}
+
+/** The speed with which each point counts towards the top speed. */
 export function computeTopSpeedCandidates(points: readonly TrackPoint[]): number[] {
   const deviceSpeeds = points.map((point) => point.speedMps ?? 0);
   const missingCount = points.filter((point) => point.speedMps === null).length;
-  if (missingCount <= points.length / 2) return deviceSpeeds;
+  if (!isSpeedMostlyMissing(missingCount, points.length)) return deviceSpeeds;
   return computeDerivedSpeeds(points).map((speed, index) => Math.max(speed, deviceSpeeds[index]));
 }
 

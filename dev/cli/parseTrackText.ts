@@ -1,0 +1,10 @@
+import { parseTrackCsv } from './parseTrackCsv';
+import { parseGpxFixes } from '../../src/domain/gpx/gpxFixes';
+import type { Fix } from '../../src/domain/run';
+
+/** Reads `text` as GPX when `fileName` ends in .gpx, and as CSV otherwise. */
+export function parseTrackText(fileName: string, text: string): Fix[] {
+  const fixes = /\.gpx$/i.test(fileName) ? parseGpxFixes(text) : parseTrackCsv(text);
+  if (fixes.length === 0) throw new Error('the file has no fixes');
+  return fixes;
+}
