@@ -1,0 +1,1 @@
+"""Starts and drives real servers for the tests, the scripts and the development stack."""
