@@ -1,6 +1,6 @@
-import { MARKER_SIZES } from '../../src/components/map/markerSizes';
 import { drawSwitchback } from './appIcons';
 import { COLORS, type SvgImage } from './svgImage';
+import { MARKER_SIZES } from '../../src/components/map/markerSizes';
 
 /** Both platforms scale a bundled @3x image down for a screen of lower density. */
 const PIXEL_DENSITY = 3;
