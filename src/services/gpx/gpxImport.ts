@@ -22,7 +22,6 @@ export interface ImportCandidate
 }
 
 export interface ImportPreview extends Omit<GpxRuns, 'runs'> {
-  fileName: string;
   candidates: ImportCandidate[];
 }
 
@@ -78,7 +77,7 @@ export async function previewImport(
 
   const { runs, method, suggestedSport } = step.value;
   const candidates = runs.map((run) => createCandidate(dependencies, run));
-  return { fileName: file.name, method, suggestedSport, candidates };
+  return { method, suggestedSport, candidates };
 }
 
 /**

@@ -1,0 +1,90 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildPhaseTrack } from '../../../../dev/simulator/phaseTrack';
+import { convertToTrackPoints } from '../../../../dev/simulator/ride';
+import { openRunDetail, pressButton } from '../../../../dev/testing/interactions';
+import { createTestApp, renderApp, type TestApp } from '../../../../dev/testing/renderApp';
+
+const THREE_HOURS_S = 10_800;
+
+let app: TestApp;
+
+beforeEach(async () => {
+  app = await createTestApp();
+});
+
+function storeRuns(runCount: number, durationS = 60) {
+  app.services.repositories.saveRuns(
+    Array.from({ length: runCount }, (_, index) => ({
+      id: `run-${index}`,
+      name: 'Forest line',
+      mode: 'auto',
+      sport: 'ski',
+      utcOffsetMinutes: 0,
+      points: convertToTrackPoints(
+        buildPhaseTrack([{ speedKmh: 36, durationS }], {
+          startTimestampMs: Date.UTC(2026, 0, index + 1),
+        }),
+      ),
+    })),
+  );
+}
+
+async function exportFromSettings() {
+  await renderApp(app.services);
+  await pressButton('Settings');
+  await pressButton(/Export all runs/);
+}
+
+async function expectSharedFile(fileName: string) {
+  await waitFor(() =>
+    expect(app.platform.getEvents('share')).toMatchObject([
+      { uri: `file:///cache/${fileName}`, mimeType: 'application/gpx+xml' },
+    ]),
+  );
+}
+
+describe('GPX export', () => {
+  it('shares one run from Run Detail', async () => {
+    storeRuns(1);
+    await renderApp(app.services);
+    await openRunDetail('Forest line');
+
+    await pressButton('More');
+    await pressButton(/Export.*GPX/);
+
+    await expectSharedFile('2026-01-01-forest-line.gpx');
+  });
+
+  it('shares all runs from Settings', async () => {
+    storeRuns(2);
+
+    await exportFromSettings();
+
+    await expectSharedFile('dropline-runs.gpx');
+  });
+
+  it('offers each file of an export that exceeds the import limit', async () => {
+    storeRuns(9, THREE_HOURS_S);
+    await exportFromSettings();
+
+    await pressButton('Share file 2 of 2');
+
+    await expectSharedFile('dropline-runs-2.gpx');
+  });
+
+  it('says so when there are no runs', async () => {
+    await exportFromSettings();
+
+    expect(await screen.findByText('There are no runs to export yet.')).toBeOnTheScreen();
+  });
+
+  it('shows a failed write', async () => {
+    storeRuns(1);
+    app.platform.files.writeTemporaryFile = () => Promise.reject(new Error('Disk is full'));
+
+    await exportFromSettings();
+
+    expect(await screen.findByText(/^Couldn’t export/)).toBeOnTheScreen();
+  });
+});
