@@ -1,6 +1,6 @@
-import { interpolateNumber } from '../../src/domain/geo';
 import type { Course } from './course';
 import type { Random } from './random';
+import { interpolateNumber } from '../../src/domain/geo';
 
 const TOP_SPEED_MPS = 18;
 const LATERAL_ACCELERATION_MPS2 = 4;

@@ -1,8 +1,8 @@
+import { DEFAULT_START, DEFAULT_START_ALTITUDE_M } from './course';
+import { DEFAULT_START_TIMESTAMP_MS } from './ride';
 import { createLocalProjection, type Coordinate } from '../../src/domain/geo';
 import type { Fix } from '../../src/domain/run';
 import { convertKmhToMps } from '../../src/domain/units';
-import { DEFAULT_START, DEFAULT_START_ALTITUDE_M } from './course';
-import { DEFAULT_START_TIMESTAMP_MS } from './ride';
 
 export interface TrackPhase {
   speedKmh: number;

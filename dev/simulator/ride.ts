@@ -1,8 +1,8 @@
-import { createLocalProjection, interpolateNumber } from '../../src/domain/geo';
-import type { Fix, TrackPoint } from '../../src/domain/run';
 import type { Course, CourseVertex } from './course';
 import { sampleMotion, simulateMotion, type MotionOptions, type MotionState } from './motion';
 import { createDriftSampler, createRandom } from './random';
+import { createLocalProjection, interpolateNumber } from '../../src/domain/geo';
+import type { Fix, TrackPoint } from '../../src/domain/run';
 
 export const DEFAULT_START_TIMESTAMP_MS = Date.UTC(2026, 5, 13, 7, 12);
 const MIN_REPORTED_ACCURACY_M = 3;
