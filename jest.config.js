@@ -14,6 +14,9 @@ const ES_MODULE_PACKAGES = [
 
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
+  // Metro resolves density suffixes, and Jest does not.
+  moduleNameMapper: { '/assets/markers/(.+)\\.png$': '<rootDir>/assets/markers/$1@3x.png' },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
     '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',

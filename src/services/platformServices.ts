@@ -4,7 +4,6 @@ import type { View } from 'react-native';
 import type { CapturableMapProps, MapProps } from '../components/map/types';
 import type { SqlDatabase } from '../database/sqlDatabase';
 import type { Coordinate } from '../domain/geo';
-import type { Fix } from '../domain/run';
 import type { UnitSystem } from '../domain/units';
 
 export type Unsubscribe = () => void;
@@ -85,6 +84,11 @@ export interface NetworkMonitor {
   watchConnection(listener: (isOnline: boolean) => void): Unsubscribe;
 }
 
+export interface Transport {
+  fetch(url: string, init: RequestInit): Promise<Response>;
+  openWebSocket(url: string): WebSocket;
+}
+
 export interface Haptics {
   playImpact(): void;
   playSuccess(): void;
@@ -106,6 +110,7 @@ export interface Clock {
 export interface DeviceInfo {
   appVersion: string;
   localeUnits: UnitSystem;
+  uses24HourClock: boolean;
   /** ISO 3166-1 alpha-2 code of the locale's region. */
   countryCode: string | null;
 }
@@ -123,6 +128,7 @@ export interface PlatformServices {
   sharing: Sharing;
   mail: MailComposer;
   network: NetworkMonitor;
+  transport: Transport;
   haptics: Haptics;
   screenLock: ScreenLock;
   crashReporter: CrashReporter;

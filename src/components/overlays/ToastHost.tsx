@@ -1,0 +1,65 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { hideToast, useToastStore, type Toast } from '../../store/toastStore';
+import { createStylesHook, RADIUS, SCREEN_MARGIN, SPACING } from '../../theme';
+import { AppText } from '../AppText';
+import type { IconName } from '../Icon';
+import { IconChip } from '../IconChip';
+
+const TOAST_DURATION_MS = 5000;
+const TAB_BAR_CLEARANCE = 92;
+const ICONS: Record<Toast['tone'], IconName> = {
+  info: 'info',
+  positive: 'check',
+  negative: 'exclamation',
+};
+
+/** Renders the toast that `showToast` opened. */
+export function ToastHost(): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  useEffect(() => hideToast, []);
+
+  if (!toast) return null;
+  return (
+    <Animated.View
+      entering={FadeInDown}
+      style={[styles.toast, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}
+    >
+      <IconChip icon={ICONS[toast.tone]} tone={toast.tone} size={28} />
+      <AppText variant="bodyStrong" style={styles.message}>
+        {toast.message}
+      </AppText>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  toast: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    borderRadius: RADIUS.button,
+    borderWidth: 1,
+    borderColor: colors.switchTrack,
+    backgroundColor: colors.surface,
+    boxShadow: `0 8px 28px ${colors.scrim}`,
+    pointerEvents: 'none',
+  },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,41 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { getDefaultRunName } from './defaultRunName';
+import type { PlatformServices } from './platformServices';
+import { createQueryClient, invalidateLocalRuns } from './queryClient';
+import { createRecordingService, type RecordingService } from './recordingService';
+import { createRepositories, type Repositories } from '../database/repositories';
+import { i18n } from '../i18n';
+import { createSettingsStore, type SettingsStore } from '../store/settingsStore';
+
+export interface Services extends PlatformServices {
+  repositories: Repositories;
+  queryClient: QueryClient;
+  settingsStore: SettingsStore;
+  recording: RecordingService;
+}
+
+/** Call once per JavaScript runtime: the location task and the screens share the result. */
+export function createServices(platform: PlatformServices): Services {
+  const repositories = createRepositories(platform.database);
+  const queryClient = createQueryClient();
+  const settingsStore = createSettingsStore(repositories.settings, platform.device.localeUnits);
+  const recording = createRecordingService({
+    ...platform,
+    repositories,
+    getDefaultRunName,
+    getNotification: () => ({
+      title: i18n.t('record.notification.title'),
+      body: i18n.t('record.notification.body'),
+    }),
+  });
+
+  // Saving a run either adds an outcome or extends the day.
+  recording.store.subscribe((snapshot, previous) => {
+    if (snapshot.outcomes !== previous.outcomes || snapshot.day !== previous.day) {
+      invalidateLocalRuns(queryClient);
+    }
+  });
+
+  return { ...platform, repositories, queryClient, settingsStore, recording };
+}

@@ -1,0 +1,4 @@
+export * from './metrics';
+export * from './themes';
+export * from './typography';
+export * from './useTheme';
