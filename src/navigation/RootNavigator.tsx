@@ -1,0 +1,68 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { BlockedRidersScreen } from '../screens/account/BlockedRidersScreen';
+import { MyUploadsScreen } from '../screens/account/MyUploadsScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { ComparePickerScreen } from '../screens/compare/ComparePickerScreen';
+import { CompareScreen } from '../screens/compare/CompareScreen';
+import { FeedbackScreen } from '../screens/feedback/FeedbackScreen';
+import { GpxImportScreen } from '../screens/gpx/GpxImportScreen';
+import { PublicRunScreen } from '../screens/publicRun/PublicRunScreen';
+import { DaySummaryScreen } from '../screens/record/DaySummaryScreen';
+import { RunDetailScreen } from '../screens/runDetail/RunDetailScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { ShareRunScreen } from '../screens/share/ShareRunScreen';
+import { SpotScreen } from '../screens/spots/SpotScreen';
+import { useTheme, type Theme } from '../theme';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+function createNavigationTheme({ colorScheme, colors }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: {
+      primary: colors.accent,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.negative,
+    },
+  };
+}
+
+export function RootNavigator(): ReactElement {
+  const theme = useTheme();
+  return (
+    <NavigationContainer theme={createNavigationTheme(theme)}>
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="RunDetail" component={RunDetailScreen} />
+          <Stack.Screen name="ShareRun" component={ShareRunScreen} />
+          <Stack.Screen name="DaySummary" component={DaySummaryScreen} />
+          <Stack.Screen name="ComparePicker" component={ComparePickerScreen} />
+          <Stack.Screen name="Compare" component={CompareScreen} />
+          <Stack.Screen name="GpxImport" component={GpxImportScreen} />
+          <Stack.Screen name="Spot" component={SpotScreen} />
+          <Stack.Screen name="PublicRun" component={PublicRunScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="MyUploads" component={MyUploadsScreen} />
+          <Stack.Screen name="BlockedRiders" component={BlockedRidersScreen} />
+          <Stack.Screen name="Feedback" component={FeedbackScreen} />
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ArmButton } from './ArmButton';
+import { BatteryTip } from './BatteryTip';
+import { BrandHeader } from './BrandHeader';
+import { GpsBadge } from './GpsBadge';
+import { useIdleGpsSignal } from './gpsSignal';
+import { LocationBanner } from './LocationBanner';
+import { RideOptions } from './RideOptions';
+import { useArming } from './useArming';
+import { AppText } from '../../components/AppText';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { ModeControl } from '../../components/run/ModeControl';
+import type { RecordingMode } from '../../domain/run';
+import { useSettings } from '../../hooks/useSettings';
+import { isLocationProblem } from '../../services/locationAccess';
+import { SPACING } from '../../theme';
+
+export function IdlePanel(): ReactElement {
+  const { defaultMode } = useSettings();
+  return (
+    <>
+      <BrandHeader />
+      <ArmForm key={defaultMode} initialMode={defaultMode} />
+    </>
+  );
+}
+
+function ArmForm({ initialMode }: { initialMode: RecordingMode }): ReactElement {
+  const { t } = useTranslation();
+  const { autoRearm } = useSettings();
+  const [mode, setMode] = useState(initialMode);
+  const { readiness, isArming, armRecorder } = useArming();
+  const signal = useIdleGpsSignal(readiness === 'ready' || readiness === 'needsBackground');
+  const isBlocked = isLocationProblem(readiness);
+
+  return (
+    <ScreenScrollView>
+      {isBlocked && <LocationBanner problem={readiness} />}
+      {readiness === 'ready' && <BatteryTip />}
+      <ModeControl label={t('record.mode')} mode={mode} onChange={setMode} />
+      <AppText variant="secondary" color="textMuted" align="center">
+        {t(`record.modeHints.${autoRearm && mode === 'auto' ? 'allDay' : mode}`)}
+      </AppText>
+      <View style={styles.stage}>
+        <ArmButton isBlocked={isBlocked} isBusy={isArming} onPress={() => armRecorder(mode)} />
+        <GpsBadge signal={isBlocked ? { quality: 'off' } : signal} />
+      </View>
+      <RideOptions mode={mode} />
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
+});
