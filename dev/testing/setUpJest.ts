@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { AppState } from 'react-native';
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
@@ -10,3 +11,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
