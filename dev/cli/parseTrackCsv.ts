@@ -46,7 +46,8 @@ function normalizeColumnName(name: string): string {
 
 /** Columns may come in any order, beside others and below title rows. An empty cell is null. */
 export function parseTrackCsv(text: string): Fix[] {
-  const rows = Papa.parse<string[]>(text, { transform: (cell) => cell.trim() }).data;
+  const unixText = text.replace(/\r\n?/g, '\n');
+  const rows = Papa.parse<string[]>(unixText, { transform: (cell) => cell.trim() }).data;
   const headerIndex = rows.findIndex((row) => row.map(normalizeColumnName).includes(COLUMNS[0]));
   const header = rows[headerIndex]?.map(normalizeColumnName) ?? [];
   const missingColumns = COLUMNS.filter((column) => !header.includes(column));

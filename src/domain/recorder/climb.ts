@@ -12,8 +12,8 @@ export function isOnLift(profile: AltitudeProfile, current: AltitudeSample): boo
 }
 
 /**
- * Where a lap begins: at the recording's `start`, unless the rider pedals or is towed uphill. That
- * starts the recording on the climb, just short of the previous lap's start or at the bottom.
+ * A lap begins at the recording's `start`, unless the rider pedals or is towed uphill. Then `start`
+ * is on the climb, either just below the previous lap's start or at the bottom of the hill.
  */
 export function findLapStart(
   profile: AltitudeProfile,

@@ -1,18 +1,15 @@
 import type { TrackPoint } from '../run';
+import { computePointSpeeds } from '../runSummary';
 import { smoothAltitudes } from './altitudeMedian';
-import {
-  extendProfile,
-  getLargestFallM,
-  type AltitudeProfile,
-  type AltitudeSample,
-} from './altitudeProfile';
+import { extendProfile, type AltitudeProfile, type AltitudeSample } from './altitudeProfile';
 
 /** Altitudes this close count as level ground. */
 const LEVEL_TOLERANCE_M = 5;
+const MAX_RUN_OUT_RISE_M = LEVEL_TOLERANCE_M / 2;
 /** On a small hill, 5 m is much of the ride, so a stop must also be this close to an end. */
 const MAX_TRIMMED_FALL_RATIO = 0.1;
 
-export interface Descent {
+interface Descent {
   points: TrackPoint[];
   dropM: number;
 }
@@ -61,17 +58,40 @@ function extendEnd(samples: readonly SegmentSample[], end: SegmentSample, step: 
   return index;
 }
 
+/**
+ * The index of the run's last point. A rider who turns back without stopping leaves the first
+ * metres of the climb in the run-out, so a run-out that rises ends at its slow-down to a walk.
+ */
+function findEndIndex(
+  points: readonly TrackPoint[],
+  samples: readonly SegmentSample[],
+  bottom: SegmentSample,
+  ridingSpeedMps: number,
+): number {
+  const endIndex = extendEnd(samples, bottom, 1);
+  if (samples[endIndex].altitudeM - bottom.altitudeM <= MAX_RUN_OUT_RISE_M) return endIndex;
+
+  const bottomIndex = samples.indexOf(bottom);
+  const runOutSpeedsMps = computePointSpeeds(points.slice(bottomIndex, endIndex + 1));
+  const riddenCount = runOutSpeedsMps.findLastIndex((speedMps) => speedMps >= ridingSpeedMps) + 1;
+  return Math.min(endIndex, bottomIndex + riddenCount);
+}
+
 /** The largest fall in `points`, with its level run-in and run-out. Null without altitudes. */
-export function findDescent(points: readonly TrackPoint[]): Descent | null {
-  const samples = smoothAltitudes(points).map((altitudeM, index) => ({
-    ...points[index],
-    altitudeM,
-  }));
+export function findDescent(points: readonly TrackPoint[], ridingSpeedMps: number): Descent | null {
+  const samples = smoothAltitudes(points).map((altitudeM, index): SegmentSample => {
+    const { t, lat, lng, segment } = points[index];
+    return { t, lat, lng, segment, altitudeM };
+  });
   const profile = samples.reduce<AltitudeProfile | null>(extendProfile, null);
   if (profile === null) return null;
 
   const fall = trimFall(samples.filter(({ t }) => t >= profile.top.t && t <= profile.bottom.t));
+  const bottom = fall[fall.length - 1];
   const startIndex = extendEnd(samples, fall[0], -1);
-  const endIndex = extendEnd(samples, fall[fall.length - 1], 1);
-  return { points: points.slice(startIndex, endIndex + 1), dropM: getLargestFallM(profile) };
+  const endIndex = findEndIndex(points, samples, bottom, ridingSpeedMps);
+  const highestM = samples
+    .slice(startIndex, samples.indexOf(bottom))
+    .reduce((maxM, { altitudeM }) => Math.max(maxM, altitudeM), bottom.altitudeM);
+  return { points: points.slice(startIndex, endIndex + 1), dropM: highestM - bottom.altitudeM };
 }

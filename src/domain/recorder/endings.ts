@@ -10,6 +10,7 @@ import {
   type Transition,
 } from './state';
 import { listPoints } from './track';
+import { convertKmhToMps } from '../units';
 
 const MIN_DROP_M = 5;
 /** A smaller fall that leads into a climb is a dip in the lift line or the shuttle road. */
@@ -27,7 +28,7 @@ function extractRun(state: ArmedState, reason: EndReason): RecorderOutcome {
   let points = listPoints(getMovingTrack(state));
   const requiredDropM = getRequiredDropM(state, reason);
   if (requiredDropM !== null && state.profile !== null) {
-    const descent = findDescent(points);
+    const descent = findDescent(points, convertKmhToMps(state.config.thresholds.startSpeedKmh));
     if (descent === null || descent.dropM < requiredDropM) return { type: 'noDescent' };
     points = descent.points;
   }
@@ -71,7 +72,7 @@ export function endRecording(
     status: 'waiting',
     waitingSinceMs: timestampMs,
     holdStartedAtMs: null,
-    hasClimbed: state.hasClimbed || reason === 'lift' || reason === 'lap',
+    hasClimbed: reason === 'lift' || reason === 'lap' || (reason === 'stop' && state.hasClimbed),
     track: null,
     profile: null,
   };

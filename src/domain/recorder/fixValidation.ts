@@ -5,7 +5,8 @@ export const MAX_SPEED_MPS = convertKmhToMps(160);
 /** The Dead Sea shore and Everest, with a margin. */
 const MIN_ALTITUDE_M = -500;
 const MAX_ALTITUDE_M = 9000;
-const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
+/** The latest time that the server accepts. */
+const MAX_TIMESTAMP_MS = Date.UTC(3000, 0);
 
 function keepInRange(value: number | null, min: number, max: number): number | null {
   return value !== null && value >= min && value <= max ? value : null;

@@ -24,7 +24,7 @@ export function applyInterruptionAtFix(state: ArmedState, timestampMs: number): 
   const gapEndMs = Math.min(timestampMs, state.restartedAtMs ?? timestampMs);
   if (!hasRestartGap(state, gapEndMs)) return createTransition(state);
 
-  // Fixes are arriving again and the phone is in a pocket, so a day goes on.
+  // The rider cannot answer a prompt in the background, so a day saves the run and stays armed.
   if (state.config.autoRearm) return endRecording(state, 'finish', timestampMs);
   return createTransition({ ...state, status: 'interrupted' });
 }

@@ -14,7 +14,7 @@ export interface ReplayOptions {
 }
 
 /** A recorder that is armed at its first fix and keeps its runs in memory. */
-export interface Replay {
+interface Replay {
   options: ReplayOptions;
   /** Null before the first fix. */
   state: RecorderState | null;

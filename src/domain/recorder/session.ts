@@ -10,7 +10,7 @@ type OutcomeDetails =
   | { type: 'waitingTimedOut' }
   | { type: 'dayEnded'; runIds: string[] };
 
-/** Something that happened, possibly in a pocket, and that the rider has yet to be shown. */
+/** A result that is kept until a screen acknowledges it, since it can occur in the background. */
 export type RecordingOutcome = OutcomeDetails & { id: number };
 
 /** The recorder with what the app keeps around it. All of it survives a process restart. */

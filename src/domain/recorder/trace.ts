@@ -4,7 +4,7 @@ import type { TrackChange } from './track';
 const MAX_VERTEX_COUNT = 500;
 
 /** The live route, sampled evenly in time. Its last vertex follows the rider between samples. */
-export interface Trace {
+interface Trace {
   vertices: TrackPoint[];
   /** The minimum time between vertices. It doubles whenever the trace is full. */
   intervalMs: number;

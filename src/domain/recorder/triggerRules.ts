@@ -29,7 +29,7 @@ function applyStartTrigger(state: ArmedState, motion: Motion, isContinuous: bool
   return createTransition({
     ...state,
     status: 'recording',
-    // The stop trigger must not see the rest before this segment.
+    // The stop trigger must not see the standstill before this segment.
     motion: { ...motion, history: startFixes.slice(0, -1) },
     startTrigger: INITIAL_START_TRIGGER,
     track: appendPoints(state.track, points),
@@ -50,8 +50,10 @@ function applyStopTrigger(state: ArmedState, motion: Motion, isContinuous: boole
   const holdStartedAtMs = advanceStopHold(state.holdStartedAtMs, motion, thresholds);
   const stoppedAtMs = findStopTimeMs(holdStartedAtMs, motion, thresholds);
   if (stoppedAtMs !== null) {
+    // The start trigger must not estimate a speed from the segment that just ended.
+    const history = motion.history.filter(({ t }) => t >= stoppedAtMs);
     return chainTransition(stopSegment(state, stoppedAtMs), (stopped) =>
-      applyStartTrigger(stopped, motion, isContinuous),
+      applyStartTrigger(stopped, { ...motion, history }, isContinuous),
     );
   }
 
