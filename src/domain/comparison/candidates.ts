@@ -1,5 +1,5 @@
-import { interpolateNumber, type PlanarPoint } from '../geo';
 import { computePlanarDistanceM, type Vertex } from './route';
+import { interpolateNumber, type PlanarPoint } from '../geo';
 
 export const MATCH_RADIUS_M = 25;
 const MAX_HEADING_DIFFERENCE_DEGREES = 60;
@@ -8,6 +8,7 @@ const MIN_HEADING_COSINE = Math.cos((MAX_HEADING_DIFFERENCE_DEGREES * Math.PI) /
 /** A point on the other route's line that a base vertex may correspond to. */
 export interface Candidate {
   baseVertex: Vertex;
+  edge: number;
   otherOdometerM: number;
   otherPolylineIndex: number;
   /** Distance from `baseVertex`. */
@@ -30,40 +31,13 @@ function computeDirection(vertices: readonly Vertex[], index: number): PlanarPoi
   return { x: (to.x - from.x) / lengthM, y: (to.y - from.y) / lengthM };
 }
 
-/** Null when the edge is too far away, runs in another direction, or its line ends short. */
-function projectOntoEdge(
-  baseVertex: Vertex,
-  direction: PlanarPoint,
-  otherVertices: readonly Vertex[],
-  edge: number,
-): Candidate | null {
-  const from = otherVertices[edge];
-  const to = otherVertices[edge + 1];
-  const edgeX = to.x - from.x;
-  const edgeY = to.y - from.y;
-  const vertexX = baseVertex.x - from.x;
-  const vertexY = baseVertex.y - from.y;
-  const squaredLength = edgeX * edgeX + edgeY * edgeY;
-  if (squaredLength === 0 || from.polylineIndex !== to.polylineIndex) return null;
-
-  const projection = (vertexX * edgeX + vertexY * edgeY) / squaredLength;
-  const fraction = Math.max(0, Math.min(1, projection));
-  const separationX = vertexX - fraction * edgeX;
-  const separationY = vertexY - fraction * edgeY;
-  const separationM = Math.sqrt(separationX * separationX + separationY * separationY);
-  if (separationM > MATCH_RADIUS_M) return null;
-
-  const headingCosine = (direction.x * edgeX + direction.y * edgeY) / Math.sqrt(squaredLength);
-  if (headingCosine < MIN_HEADING_COSINE) return null;
-  if (projection < 0 && !isEdge(otherVertices, edge - 1)) return null;
-  if (projection > 1 && !isEdge(otherVertices, edge + 1)) return null;
-
-  return {
-    baseVertex,
-    otherOdometerM: interpolateNumber(from.odometerM, to.odometerM, fraction),
-    otherPolylineIndex: from.polylineIndex,
-    separationM,
-  };
+/** `projection` is 0 at the edge's start and 1 at its end. */
+function isBesideLine(vertices: readonly Vertex[], edge: number, projection: number): boolean {
+  return (
+    isEdge(vertices, edge) &&
+    (projection >= 0 || isEdge(vertices, edge - 1)) &&
+    (projection <= 1 || isEdge(vertices, edge + 1))
+  );
 }
 
 /**
@@ -74,20 +48,37 @@ export function findCandidates(
   baseVertices: readonly Vertex[],
   baseIndex: number,
   otherVertices: readonly Vertex[],
-  edges: Uint32Array,
+  edges: readonly number[],
 ): Candidate[] {
+  const baseVertex = baseVertices[baseIndex];
   const direction = computeDirection(baseVertices, baseIndex);
   const candidates: Candidate[] = [];
   let nextEdgeOfPass = -1;
-  for (const edge of edges) {
-    const candidate = projectOntoEdge(baseVertices[baseIndex], direction, otherVertices, edge);
-    if (candidate === null) continue;
 
-    const lastIndex = candidates.length - 1;
-    if (edge !== nextEdgeOfPass) {
-      candidates.push(candidate);
-    } else if (candidate.separationM < candidates[lastIndex].separationM) {
-      candidates[lastIndex] = candidate;
+  for (const edge of edges) {
+    const from = otherVertices[edge];
+    const to = otherVertices[edge + 1];
+    const edgeX = to.x - from.x;
+    const edgeY = to.y - from.y;
+    const squaredLength = edgeX * edgeX + edgeY * edgeY;
+    const forwardM = direction.x * edgeX + direction.y * edgeY;
+    if (forwardM <= MIN_HEADING_COSINE * Math.sqrt(squaredLength)) continue;
+
+    const vertexX = baseVertex.x - from.x;
+    const vertexY = baseVertex.y - from.y;
+    const projection = (vertexX * edgeX + vertexY * edgeY) / squaredLength;
+    const fraction = Math.max(0, Math.min(1, projection));
+    const separationX = vertexX - fraction * edgeX;
+    const separationY = vertexY - fraction * edgeY;
+    const separationM = Math.sqrt(separationX * separationX + separationY * separationY);
+    if (separationM > MATCH_RADIUS_M || !isBesideLine(otherVertices, edge, projection)) continue;
+
+    const isNewPass = edge !== nextEdgeOfPass;
+    const passIndex = isNewPass ? candidates.length : candidates.length - 1;
+    if (isNewPass || separationM < candidates[passIndex].separationM) {
+      const otherOdometerM = interpolateNumber(from.odometerM, to.odometerM, fraction);
+      const otherPolylineIndex = from.polylineIndex;
+      candidates[passIndex] = { baseVertex, edge, otherOdometerM, otherPolylineIndex, separationM };
     }
     nextEdgeOfPass = edge + 1;
   }

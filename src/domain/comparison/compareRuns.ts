@@ -3,13 +3,12 @@ import { sum } from 'd3-array';
 import type { TrackPoint } from '../run';
 import { getTimeSpan } from './alignRange';
 import { alignRuns, type Alignment } from './alignRuns';
-import { detectTurns } from './detectTurns';
+import { compareCorners } from './corners';
 import { createInterpolator } from './interpolator';
 import type { Route } from './route';
 import { computeSectors } from './sectors';
 import { createSharedTimeline, type SharedTimeline } from './sharedTimeline';
-import { createSpanComparer, type SpanComparer } from './spanComparer';
-import type { Comparison, Corner, PointMatch } from './types';
+import type { Comparison, PointMatch } from './types';
 
 /** Below this overlap ratio the routes barely overlap. */
 export const MIN_OVERLAP_RATIO = 0.3;
@@ -29,16 +28,12 @@ function computeOverlapRatio({ base, other, ranges }: Alignment): number {
 function listPointMatches(base: Route, timeline: SharedTimeline): PointMatch[] {
   return base.points.map(({ t }, index) => ({
     baseTimestampMs: t,
-    otherTimestampMs: timeline.isShared(t, t) ? Math.round(timeline.getOtherTimestampMs(t)) : null,
+    otherTimestampMs: timeline.isShared({ startTimestampMs: t, endTimestampMs: t })
+      ? Math.round(timeline.getOtherTimestampMs(t))
+      : null,
     baseDistanceM: base.distancesM[index],
     gapS: timeline.getGapS(t),
   }));
-}
-
-function listCorners(base: Route, timeline: SharedTimeline, compareSpan: SpanComparer): Corner[] {
-  return detectTurns(base)
-    .filter((turn) => timeline.isShared(turn.startTimestampMs, turn.endTimestampMs))
-    .map((turn, index) => ({ ...turn, ...compareSpan(turn), number: index + 1 }));
 }
 
 /** docs/comparison.md describes each step. */
@@ -48,12 +43,11 @@ export function compareRuns(
 ): Comparison {
   const alignment = alignRuns(basePoints, otherPoints);
   const timeline = createSharedTimeline(alignment);
-  const compareSpan = createSpanComparer(alignment, timeline);
   return {
     overlapRatio: computeOverlapRatio(alignment),
     timeDifferenceS: timeline.getGapS(Infinity),
     matches: listPointMatches(alignment.base, timeline),
-    sectors: computeSectors(alignment.base, timeline, compareSpan),
-    corners: listCorners(alignment.base, timeline, compareSpan),
+    sectors: computeSectors(alignment.base, timeline),
+    corners: compareCorners(alignment, timeline),
   };
 }

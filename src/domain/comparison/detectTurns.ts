@@ -3,6 +3,7 @@ import { cumsum, groups, pairs, range, sum } from 'd3-array';
 import { createInterpolator } from './interpolator';
 import { computePlanarDistanceM, type Route, type Vertex } from './route';
 import type { Turn } from './types';
+import type { PlanarPoint } from '../geo';
 
 const SAMPLE_SPACING_M = 5;
 /** Headings are taken along chords this long, which averages out GPS noise. */
@@ -11,6 +12,11 @@ const SAMPLES_PER_CHORD = CHORD_LENGTH_M / SAMPLE_SPACING_M;
 /** A bend of a larger radius counts as straight. */
 const MAX_TURN_RADIUS_M = 100;
 const MIN_TURN_ANGLE_RAD = (55 * Math.PI) / 180;
+const MAX_DRIFT_SPEED_MPS = 0.7;
+
+interface TimedPosition extends PlanarPoint {
+  timestampMs: number;
+}
 
 interface CurvatureSample {
   timestampMs: number;
@@ -22,15 +28,35 @@ function wrapAngle(angleRad: number): number {
   return angleRad - 2 * Math.PI * Math.round(angleRad / (2 * Math.PI));
 }
 
+/** Closes up the line where the rider stood, because GPS drift there looks like sharp turns. */
+function removeDrift(polyline: readonly Vertex[], route: Route): TimedPosition[] {
+  const positions = [{ x: 0, y: 0, timestampMs: route.timestampsMs[polyline[0].pointIndex] }];
+  for (const [from, to] of pairs(polyline)) {
+    const { x, y, timestampMs: previousMs } = positions[positions.length - 1];
+    const timestampMs = route.timestampsMs[to.pointIndex];
+    const speedMps = computePlanarDistanceM(from, to) / ((timestampMs - previousMs) / 1000);
+    const isDrift = speedMps < MAX_DRIFT_SPEED_MPS;
+    positions.push(
+      isDrift ? { x, y, timestampMs } : { x: x + to.x - from.x, y: y + to.y - from.y, timestampMs },
+    );
+  }
+  return positions;
+}
+
 /** At even spacing, the change of heading from the chord behind to the chord ahead, per metre. */
-function sampleCurvature(polyline: readonly Vertex[], route: Route): CurvatureSample[] {
-  const distancesM = cumsum([0, ...pairs(polyline, computePlanarDistanceM)]);
+function sampleCurvature(positions: readonly TimedPosition[]): CurvatureSample[] {
+  const distancesM = cumsum([0, ...pairs(positions, computePlanarDistanceM)]);
   const sampleDistancesM = range(0, distancesM[distancesM.length - 1], SAMPLE_SPACING_M);
-  const resample = (getValue: (vertex: Vertex) => number): number[] =>
-    sampleDistancesM.map(createInterpolator(distancesM, polyline.map(getValue)));
-  const xs = resample((vertex) => vertex.x);
-  const ys = resample((vertex) => vertex.y);
-  const timestampsMs = resample((vertex) => route.timestampsMs[vertex.pointIndex]);
+  const resample = (field: keyof TimedPosition): number[] =>
+    sampleDistancesM.map(
+      createInterpolator(
+        distancesM,
+        positions.map((position) => position[field]),
+      ),
+    );
+  const xs = resample('x');
+  const ys = resample('y');
+  const timestampsMs = resample('timestampMs');
 
   const headingsRad = range(SAMPLES_PER_CHORD, xs.length).map((end) =>
     Math.atan2(xs[end] - xs[end - SAMPLES_PER_CHORD], ys[end] - ys[end - SAMPLES_PER_CHORD]),
@@ -74,7 +100,7 @@ function describeTurn(bend: readonly CurvatureSample[]): Turn {
 
 export function detectTurns(route: Route): Turn[] {
   return groups(route.vertices, (vertex) => vertex.polylineIndex)
-    .flatMap(([, polyline]) => findBends(sampleCurvature(polyline, route)))
+    .flatMap(([, polyline]) => findBends(sampleCurvature(removeDrift(polyline, route))))
     .filter((bend) => sum(bend, computeSampleAngleRad) >= MIN_TURN_ANGLE_RAD)
     .map(describeTurn);
 }

@@ -1,18 +1,20 @@
 import { bisector } from 'd3-array';
 import Flatbush from 'flatbush';
 
+import { MATCH_RADIUS_M } from './candidates';
 import type { Vertex } from './route';
+import type { PlanarPoint } from '../geo';
 
-/** Bounds the work per base vertex on a route of many laps. It leaves room for 5 to 25 passes. */
-const MAX_EDGE_COUNT = 384;
+/** Bounds the work per search on a route of many laps. It leaves room for 8 passes or more. */
+const MAX_EDGE_COUNT = 96;
 
 /** Edge `i` joins vertices `i` and `i + 1`. */
 export interface EdgeIndex {
   /**
-   * The edges that may be within `radiusM` of one of `positions`, in route order. When there are
-   * too many, those nearest to `preferredOdometerM` along the route are kept.
+   * The edges that may be within `MATCH_RADIUS_M` of `position`, in route order. When there are too
+   * many, those nearest to `preferredOdometerM` along the route are kept.
    */
-  findEdges(positions: readonly Vertex[], radiusM: number, preferredOdometerM: number): Uint32Array;
+  findEdges(position: PlanarPoint, preferredOdometerM: number): number[];
 }
 
 /** `vertices` must hold at least two vertices. */
@@ -27,23 +29,16 @@ export function createEdgeIndex(vertices: readonly Vertex[]): EdgeIndex {
   const bisectOdometer = bisector((edge: number) => vertices[edge].odometerM).left;
 
   return {
-    findEdges(positions, radiusM, preferredOdometerM) {
-      const xs = positions.map(({ x }) => x);
-      const ys = positions.map(({ y }) => y);
-      const edges = new Uint32Array(
-        tree.search(
-          Math.min(...xs) - radiusM,
-          Math.min(...ys) - radiusM,
-          Math.max(...xs) + radiusM,
-          Math.max(...ys) + radiusM,
-        ),
-      ).sort();
+    findEdges({ x, y }, preferredOdometerM) {
+      const edges = tree
+        .search(x - MATCH_RADIUS_M, y - MATCH_RADIUS_M, x + MATCH_RADIUS_M, y + MATCH_RADIUS_M)
+        .sort((first, second) => first - second);
       if (edges.length <= MAX_EDGE_COUNT) return edges;
 
       const centre = bisectOdometer(edges, preferredOdometerM);
       const lastStart = edges.length - MAX_EDGE_COUNT;
       const start = Math.max(0, Math.min(lastStart, centre - MAX_EDGE_COUNT / 2));
-      return edges.subarray(start, start + MAX_EDGE_COUNT);
+      return edges.slice(start, start + MAX_EDGE_COUNT);
     },
   };
 }

@@ -4,7 +4,6 @@ import { getTimeSpan } from './alignRange';
 import { createInterpolator } from './interpolator';
 import type { Route } from './route';
 import type { SharedTimeline } from './sharedTimeline';
-import type { SpanComparer } from './spanComparer';
 import type { Outcome, Sector, TimeSpan } from './types';
 
 const SECTOR_LENGTH_M = 50;
@@ -43,15 +42,11 @@ function splitRoute(base: Route, sharedSpans: readonly TimeSpan[]): TimeSpan[] {
   });
 }
 
-export function computeSectors(
-  base: Route,
-  timeline: SharedTimeline,
-  compareSpan: SpanComparer,
-): Sector[] {
+export function computeSectors(base: Route, timeline: SharedTimeline): Sector[] {
   return splitRoute(base, timeline.spans).map((span) => {
     const { startTimestampMs, endTimestampMs } = span;
-    const outcome = timeline.isShared(startTimestampMs, endTimestampMs)
-      ? classifyTimeDifference(compareSpan(span).timeDifferenceS)
+    const outcome = timeline.isShared(span)
+      ? classifyTimeDifference(timeline.getTimeDifferenceS(span))
       : 'unmatched';
     return { startTimestampMs, endTimestampMs, outcome };
   });

@@ -11,8 +11,10 @@ export interface SharedTimeline {
   getOtherTimestampMs: Interpolator;
   /** The difference in moving time so far. It stays constant between `spans`. */
   getGapS: Interpolator;
-  /** Whether one of `spans` holds both timestamps. */
-  isShared(startTimestampMs: number, endTimestampMs: number): boolean;
+  /** The time that the base lost within `span`. */
+  getTimeDifferenceS(span: TimeSpan): number;
+  /** Whether one of `spans` holds all of `span`. */
+  isShared(span: TimeSpan): boolean;
 }
 
 export function createSharedTimeline({ base, other, ranges }: Alignment): SharedTimeline {
@@ -35,11 +37,14 @@ export function createSharedTimeline({ base, other, ranges }: Alignment): Shared
   }
 
   const spans = ranges.map((range) => getTimeSpan(range.baseTimestampsMs));
+  const getGapS: Interpolator =
+    ranges.length > 0 ? createInterpolator(baseTimestampsMs, gapsS) : () => 0;
   return {
     spans,
     getOtherTimestampMs: createInterpolator(baseTimestampsMs, otherTimestampsMs),
-    getGapS: ranges.length > 0 ? createInterpolator(baseTimestampsMs, gapsS) : () => 0,
-    isShared: (startMs, endMs) =>
+    getGapS,
+    getTimeDifferenceS: (span) => getGapS(span.endTimestampMs) - getGapS(span.startTimestampMs),
+    isShared: ({ startTimestampMs: startMs, endTimestampMs: endMs }) =>
       spans.some((span) => span.startTimestampMs <= startMs && endMs <= span.endTimestampMs),
   };
 }

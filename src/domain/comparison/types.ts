@@ -13,16 +13,10 @@ export interface Sector extends TimeSpan {
   outcome: Outcome | 'unmatched';
 }
 
-export interface SpanSpeeds {
+export interface CornerSpeeds {
   entrySpeedMps: number;
   minSpeedMps: number;
   exitSpeedMps: number;
-}
-
-export interface SpanComparison {
-  baseSpeeds: SpanSpeeds;
-  otherSpeeds: SpanSpeeds;
-  timeDifferenceS: number;
 }
 
 /** A turn of the base route. */
@@ -32,9 +26,12 @@ export interface Turn extends TimeSpan {
 }
 
 /** A turn that both riders took. */
-export interface Corner extends Turn, SpanComparison {
+export interface Corner extends Turn {
   /** Counts from 1. */
   number: number;
+  baseSpeeds: CornerSpeeds;
+  otherSpeeds: CornerSpeeds;
+  timeDifferenceS: number;
 }
 
 /** The state of the comparison at one base point. */

@@ -9,7 +9,7 @@ import {
 import { simulateTrackPoints, type RideOptions } from '../../../../dev/simulator/ride';
 import { compareRuns } from '../compareRuns';
 
-const EXACT_RIDE = { gpsErrorM: 0, speedErrorMps: 0, paceVariation: 0 };
+const EXACT_RIDE = { gpsErrorM: 0, speedErrorMps: 0, paceVariation: 0, sampleRateHz: 10 };
 
 function findTurnDirections(sections: CourseSection[], options: RideOptions = {}) {
   const course = buildCourse([createStraight(150), ...sections, createStraight(150)]);
