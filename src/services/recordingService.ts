@@ -45,7 +45,7 @@ export interface RecordingService {
   saveInterruptedRun(): void;
   /** Discards the unfinished run and disarms. The runs that a day has saved stay. */
   cancel(): void;
-  /** Catches up with the clock, retries a failed write and starts or stops location updates. */
+  /** Applies the time limits, retries a failed write and starts or stops location updates. */
   reconcile(): Promise<void>;
   acknowledgeOutcome(id: number): void;
   /** Reads the day's runs again, after one was deleted. */
