@@ -1,10 +1,11 @@
 import { bisector, extent } from 'd3-array';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
-import { Fragment, useMemo, type ReactElement } from 'react';
-import Svg, { Circle, Line, Path } from 'react-native-svg';
+import { useMemo, type ReactElement } from 'react';
+import Svg, { Circle, Line } from 'react-native-svg';
 
 import { downsamplePoints, type ChartPoint } from './downsamplePoints';
+import { SeriesPaths } from './SeriesPaths';
 import type { Size } from '../../hooks/useLayoutSize';
 import { useTheme } from '../../theme';
 
@@ -19,6 +20,10 @@ export interface ChartSeries {
   color: string;
   /** Fills between the line and this `y`, and includes it in the series' own scale. */
   baseline?: number;
+  /** Draws the baseline, and the part of the series below it in this colour. */
+  belowBaselineColor?: string;
+  /** Values that the scale includes, so that it does not magnify noise. */
+  minExtent?: readonly [number, number];
   strokeWidth?: number;
 }
 
@@ -26,6 +31,7 @@ interface SeriesShape {
   scaleY: ScaleLinear<number, number>;
   linePath: string;
   areaPath: string | null;
+  baselineY: number;
 }
 
 interface ChartPlotProps {
@@ -38,19 +44,31 @@ interface ChartPlotProps {
 const xBisector = bisector((point: ChartPoint) => point.x);
 
 function computeShape(
-  { points, baseline }: ChartSeries,
+  { points, baseline, minExtent }: ChartSeries,
   scaleX: ScaleLinear<number, number>,
   height: number,
 ): SeriesShape {
   const vertices = downsamplePoints(points, MAX_SERIES_POINT_COUNT);
-  const [minY = 0, maxY = 0] = extent([baseline ?? NaN, ...vertices.map((point) => point.y)]);
+  const [minY = 0, maxY = 0] = extent([
+    baseline ?? NaN,
+    ...(minExtent ?? []),
+    ...vertices.map((point) => point.y),
+  ]);
   const scaleY = scaleLinear([minY, maxY], [height - PLOT_INSET, PLOT_INSET]);
   const positions = vertices.map(({ x, y }): [number, number] => [scaleX(x), scaleY(y)]);
   return {
     scaleY,
     linePath: line()(positions) ?? '',
     areaPath: baseline === undefined ? null : area().y0(scaleY(baseline))(positions),
+    baselineY: scaleY(baseline ?? minY),
   };
+}
+
+function getColorAt(
+  { color, baseline = 0, belowBaselineColor = color }: ChartSeries,
+  y: number,
+): string {
+  return y < baseline ? belowBaselineColor : color;
 }
 
 export function ChartPlot({ series, maxX, cursorX, size }: ChartPlotProps): ReactElement {
@@ -69,18 +87,8 @@ export function ChartPlot({ series, maxX, cursorX, size }: ChartPlotProps): Reac
 
   return (
     <Svg {...size}>
-      {shapes.map(({ color, linePath, areaPath, strokeWidth = 2 }, index) => (
-        <Fragment key={index}>
-          {areaPath !== null && <Path d={areaPath} fill={color} fillOpacity={0.16} />}
-          <Path
-            d={linePath}
-            fill="none"
-            stroke={color}
-            strokeWidth={strokeWidth}
-            strokeLinejoin="round"
-            strokeLinecap="round"
-          />
-        </Fragment>
+      {shapes.map((shape, index) => (
+        <SeriesPaths key={index} {...shape} size={size} />
       ))}
       {cursor && (
         <>
@@ -95,7 +103,7 @@ export function ChartPlot({ series, maxX, cursorX, size }: ChartPlotProps): Reac
             cx={scaleX(cursor.x)}
             cy={mainShape.scaleY(cursor.y)}
             r={CURSOR_RADIUS}
-            fill={mainShape.color}
+            fill={getColorAt(mainShape, cursor.y)}
             stroke={colors.text}
             strokeWidth={2}
           />

@@ -4,11 +4,22 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../theme';
 import { AppText } from '../AppText';
 
-export function LegendItem({ color, label }: { color: string; label: string }): ReactElement {
+interface LegendItemProps {
+  color: string;
+  label: string;
+  isCompact?: boolean;
+}
+
+export function LegendItem({ color, label, isCompact = false }: LegendItemProps): ReactElement {
   return (
     <View style={styles.item}>
       <View style={[styles.swatch, { backgroundColor: color }]} />
-      <AppText variant="secondaryStrong">{label}</AppText>
+      <AppText
+        variant={isCompact ? 'captionStrong' : 'secondaryStrong'}
+        color={isCompact ? 'textMuted' : 'text'}
+      >
+        {label}
+      </AppText>
     </View>
   );
 }

@@ -5,7 +5,6 @@ import { getTimeSpan } from './alignRange';
 import { alignRuns, type Alignment } from './alignRuns';
 import { compareCorners } from './corners';
 import { createInterpolator } from './interpolator';
-import type { Route } from './route';
 import { computeSectors } from './sectors';
 import { createSharedTimeline, type SharedTimeline } from './sharedTimeline';
 import type { Comparison, PointMatch } from './types';
@@ -25,15 +24,21 @@ function computeOverlapRatio({ base, other, ranges }: Alignment): number {
   return lengthM > 0 ? matchedLengthM / lengthM : 0;
 }
 
-function listPointMatches(base: Route, timeline: SharedTimeline): PointMatch[] {
-  return base.points.map(({ t }, index) => ({
-    baseTimestampMs: t,
-    otherTimestampMs: timeline.isShared({ startTimestampMs: t, endTimestampMs: t })
-      ? Math.round(timeline.getOtherTimestampMs(t))
-      : null,
-    baseDistanceM: base.distancesM[index],
-    gapS: timeline.getGapS(t),
-  }));
+function listPointMatches({ base, other }: Alignment, timeline: SharedTimeline): PointMatch[] {
+  const getMovingTimeS = createInterpolator(other.timestampsMs, other.movingTimesS);
+  const getTimestampMs = createInterpolator(other.movingTimesS, other.timestampsMs);
+  return base.points.map(({ t }, index) => {
+    const isShared = timeline.isShared({ startTimestampMs: t, endTimestampMs: t });
+    const otherTimestampMs = timeline.getOtherTimestampMs(t);
+    const gapS = timeline.getGapS(t);
+    return {
+      baseTimestampMs: t,
+      otherTimestampMs: isShared ? Math.round(otherTimestampMs) : null,
+      baseDistanceM: base.distancesM[index],
+      gapS,
+      otherRaceTimestampMs: getTimestampMs(getMovingTimeS(otherTimestampMs) + gapS),
+    };
+  });
 }
 
 /** docs/comparison.md describes each step. */
@@ -46,7 +51,7 @@ export function compareRuns(
   return {
     overlapRatio: computeOverlapRatio(alignment),
     timeDifferenceS: timeline.getGapS(Infinity),
-    matches: listPointMatches(alignment.base, timeline),
+    matches: listPointMatches(alignment, timeline),
     sectors: computeSectors(alignment.base, timeline),
     corners: compareCorners(alignment, timeline),
   };

@@ -20,15 +20,16 @@ export interface SharedTimeline {
 export function createSharedTimeline({ base, other, ranges }: Alignment): SharedTimeline {
   const getBaseMovingTimeS = createInterpolator(base.timestampsMs, base.movingTimesS);
   const getOtherMovingTimeS = createInterpolator(other.timestampsMs, other.movingTimesS);
-  const baseTimestampsMs: number[] = [];
-  const otherTimestampsMs: number[] = [];
-  const gapsS: number[] = [];
+  // Both runs start level, which also defines the interpolators when nothing is shared.
+  const baseTimestampsMs = [base.timestampsMs[0]];
+  const otherTimestampsMs = [ranges[0]?.otherTimestampsMs[0] ?? other.timestampsMs[0]];
+  const gapsS = [0];
 
   for (const range of ranges) {
     const getDifferenceS = (index: number): number =>
       getBaseMovingTimeS(range.baseTimestampsMs[index]) -
       getOtherMovingTimeS(range.otherTimestampsMs[index]);
-    const unsharedDifferenceS = getDifferenceS(0) - (gapsS[gapsS.length - 1] ?? 0);
+    const unsharedDifferenceS = getDifferenceS(0) - gapsS[gapsS.length - 1];
     range.baseTimestampsMs.forEach((baseTimestampMs, index) => {
       baseTimestampsMs.push(baseTimestampMs);
       otherTimestampsMs.push(range.otherTimestampsMs[index]);
@@ -37,8 +38,7 @@ export function createSharedTimeline({ base, other, ranges }: Alignment): Shared
   }
 
   const spans = ranges.map((range) => getTimeSpan(range.baseTimestampsMs));
-  const getGapS: Interpolator =
-    ranges.length > 0 ? createInterpolator(baseTimestampsMs, gapsS) : () => 0;
+  const getGapS = createInterpolator(baseTimestampsMs, gapsS);
   return {
     spans,
     getOtherTimestampMs: createInterpolator(baseTimestampsMs, otherTimestampsMs),

@@ -42,6 +42,8 @@ export interface PointMatch {
   baseDistanceM: number;
   /** The time difference over the shared road up to this point. */
   gapS: number;
+  /** The same instant in the other run, had the riders raced: ahead or behind by `gapS`. */
+  otherRaceTimestampMs: number;
 }
 
 export interface Comparison {
