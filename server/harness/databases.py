@@ -1,7 +1,10 @@
 import os
 import subprocess
 import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
+from uuid import uuid4
 
 import psycopg
 from psycopg import sql
@@ -55,3 +58,14 @@ def recreate_database(database_url: str) -> None:
     drop_database(database_url)
     create_database_if_missing(database_url)
     run_alembic(database_url, "upgrade", "head")
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a migrated database with a unique name."""
+    database_url = build_database_url(f"dropline_test_{uuid4().hex}")
+    try:
+        recreate_database(database_url)
+        yield database_url
+    finally:
+        drop_database(database_url)

@@ -12,6 +12,10 @@ from app.errors import UnauthorizedError
 JWT_ALGORITHM = "HS256"
 
 
+def build_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+
+
 async def create_session(db: AsyncSession, settings: Settings, user_id: UUID) -> AuthSession:
     expires_at = datetime.now(UTC) + timedelta(days=settings.session_lifetime_days)
     session = AuthSession(user_id=user_id, expires_at=expires_at)
@@ -22,14 +26,14 @@ async def create_session(db: AsyncSession, settings: Settings, user_id: UUID) ->
 
 def encode_token(settings: Settings, session: AuthSession) -> str:
     claims = {"sub": str(session.user_id), "jti": str(session.id), "exp": session.expires_at}
-    return jwt.encode(claims, settings.jwt_secret.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, build_signing_key(settings))
 
 
 async def authenticate_token(db: AsyncSession, settings: Settings, token: str) -> AuthSession:
     try:
         claims = jwt.decode(
             token,
-            settings.jwt_secret.get_secret_value(),
+            build_signing_key(settings),
             algorithms=[JWT_ALGORITHM],
             options={"require": ["exp", "jti"]},
         )

@@ -5,7 +5,7 @@ from pydantic import Field
 from app.schemas import Coordinate, Schema
 
 MAX_POINT_COUNT = 30_000
-MAX_TIMESTAMP_MS = 32_503_680_000_000  # 3000-01-01
+MAX_TIMESTAMP_MS = 253_370_764_800_000  # 9999-01-01
 MAX_ALTITUDE_M = 1e9  # Admits any sensor glitch, and keeps differences finite.
 
 
