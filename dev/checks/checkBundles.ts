@@ -30,7 +30,8 @@ function exportBundles(projectRoot: string): Bundle[] {
     ...['--no-bytecode', '--no-minify', '--source-maps'],
   ];
   try {
-    execFileSync('npx', ['expo', 'export', projectRoot, ...options], {
+    execFileSync('npx', ['expo', 'export', ...options], {
+      cwd: projectRoot,
       env: { ...process.env, EXPO_OFFLINE: '1' },
       stdio: ['ignore', 'ignore', 'inherit'],
     });
