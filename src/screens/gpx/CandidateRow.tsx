@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { RunRow } from '../../components/run/RunRow';
 import { useRunDates } from '../../hooks/useRunDates';
@@ -21,29 +19,23 @@ interface CandidateRowProps {
 }
 
 export function CandidateRow({ candidate, isSelected, onToggle }: CandidateRowProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const units = useUnits();
   const { formatShortDate, formatTime } = useRunDates();
-  const { isDuplicate } = candidate;
   const distance = formatDistance(candidate.distanceM, units);
 
   return (
     <RunRow
       role="checkbox"
       aria-checked={isSelected}
-      disabled={isDuplicate}
       thumbnail={candidate.thumbnail}
       title={candidate.name}
       details={`${formatShortDate(candidate)}\n${joinDetails(formatTime(candidate), distance.text)}`}
       figure={formatSpeed(candidate.maxSpeedMps, units)}
-      badges={isDuplicate && <Badge icon="check" tone="positive" label={t('gpx.duplicate')} />}
       accessory={
-        !isDuplicate && (
-          <View style={[styles.checkbox, isSelected && styles.checked]}>
-            {isSelected && <Icon name="check" size={11} color="onAccentFill" />}
-          </View>
-        )
+        <View style={[styles.checkbox, isSelected && styles.checked]}>
+          {isSelected && <Icon name="check" size={11} color="onAccentFill" />}
+        </View>
       }
       onPress={onToggle}
     />

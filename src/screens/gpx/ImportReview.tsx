@@ -5,6 +5,7 @@ import { FlatList, View } from 'react-native';
 import { CandidateRow } from './CandidateRow';
 import { ImportSummaryCard } from './ImportSummaryCard';
 import { useSaveImport } from './useSaveImport';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CardListItem } from '../../components/Card';
 import { useScreenContentStyle } from '../../components/layout/Screen';
@@ -21,11 +22,11 @@ export function ImportReview({ preview }: { preview: ImportPreview }): ReactElem
   const contentStyle = useScreenContentStyle();
   const settings = useSettings();
   const saveImport = useSaveImport();
-  const { candidates } = preview;
-  const newCandidates = candidates.filter((candidate) => !candidate.isDuplicate);
+  const candidates = preview.candidates.filter((candidate) => !candidate.isDuplicate);
+  const duplicateCount = preview.candidates.length - candidates.length;
   const [sport, setSport] = useState(preview.suggestedSport ?? settings.sport);
-  const [selection, setSelection] = useState(() => new Set(newCandidates));
-  const isEverythingSelected = selection.size === newCandidates.length;
+  const [selection, setSelection] = useState(() => new Set(candidates));
+  const isEverythingSelected = selection.size === candidates.length;
 
   function toggleCandidate(candidate: ImportCandidate): void {
     const nextSelection = new Set(selection);
@@ -38,7 +39,14 @@ export function ImportReview({ preview }: { preview: ImportPreview }): ReactElem
     <>
       <View style={styles.cards}>
         <ImportSummaryCard preview={preview} />
-        {newCandidates.some((candidate) => candidate.sport === null) && (
+        {duplicateCount > 0 && (
+          <Banner
+            icon="check"
+            tone="positive"
+            message={t('gpx.duplicates', { count: duplicateCount })}
+          />
+        )}
+        {candidates.some((candidate) => candidate.sport === null) && (
           <RowGroup>
             <SportRow sport={sport} onChange={setSport} />
           </RowGroup>
@@ -53,7 +61,7 @@ export function ImportReview({ preview }: { preview: ImportPreview }): ReactElem
           variant="link"
           size="compact"
           style={styles.selectionButton}
-          onPress={() => setSelection(new Set(isEverythingSelected ? [] : newCandidates))}
+          onPress={() => setSelection(new Set(isEverythingSelected ? [] : candidates))}
         />
       </View>
     </>

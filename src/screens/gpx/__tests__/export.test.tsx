@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildPhaseTrack } from '../../../../dev/simulator/phaseTrack';
-import { convertToTrackPoints } from '../../../../dev/simulator/ride';
 import { openRunDetail, pressButton } from '../../../../dev/testing/interactions';
+import { buildNewRun } from '../../../../dev/testing/newRuns';
 import { createTestApp, renderApp, type TestApp } from '../../../../dev/testing/renderApp';
 
 const THREE_HOURS_S = 10_800;
@@ -15,18 +14,13 @@ beforeEach(async () => {
 
 function storeRuns(runCount: number, durationS = 60) {
   app.services.repositories.saveRuns(
-    Array.from({ length: runCount }, (_, index) => ({
-      id: `run-${index}`,
-      name: 'Forest line',
-      mode: 'auto',
-      sport: 'ski',
-      utcOffsetMinutes: 0,
-      points: convertToTrackPoints(
-        buildPhaseTrack([{ speedKmh: 36, durationS }], {
-          startTimestampMs: Date.UTC(2026, 0, index + 1),
-        }),
-      ),
-    })),
+    Array.from({ length: runCount }, (_, index) =>
+      buildNewRun(`run-${index}`, {
+        name: 'Forest line',
+        startedAt: `2026-01-0${index + 1}T10:00Z`,
+        phases: [{ speedKmh: 36, durationS }],
+      }),
+    ),
   );
 }
 
