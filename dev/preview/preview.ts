@@ -4,7 +4,9 @@ import { createBrowserPlatform } from './browserPlatform';
 import { openPersistentDatabase, type PersistentDatabase } from './persistentDatabase';
 import { RoutePlotMap } from '../../src/components/map/RoutePlotMap';
 import { createServices, type Services } from '../../src/services/services';
+import { createFakeServer, type FakeServer } from '../fakeApi';
 import type { FakePlatform } from '../fakes/fakePlatform';
+import { seedFakeServer } from '../fakeServer/seedFakeServer';
 import { createSimulator, type Simulator } from '../playback/simulator';
 
 export interface Preview {
@@ -22,6 +24,12 @@ function persistAcrossReloads<State>(key: string, store: StoreApi<State>): void 
   );
 }
 
+function createDemoServer(platform: FakePlatform): FakeServer {
+  const server = createFakeServer(platform.network);
+  seedFakeServer(server);
+  return server;
+}
+
 /** The URL parameters are listed in docs/development.md. */
 export async function createPreview(parameters: URLSearchParams): Promise<Preview> {
   const database = await openPersistentDatabase();
@@ -37,7 +45,8 @@ export async function createPreview(parameters: URLSearchParams): Promise<Previe
   persistAcrossReloads('location', simulator.location.store);
   persistAcrossReloads('network', platform.network.store);
 
-  const services = createServices(platform);
+  const fakeServer = parameters.has('fakeApi') ? createDemoServer(platform) : null;
+  const services = createServices(platform, fakeServer?.createApi);
   simulator.startTicking(services.recording.handleFixes);
   return { database, platform, services, simulator };
 }

@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import { createServices, type Services } from '../../src/services/services';
+import { createFakeServer, type FakeServer } from '../fakeApi';
 import { createFakePlatform, type FakePlatform } from '../fakes/fakePlatform';
 import { createSqliteDatabase, type FakeSqlDatabase } from '../fakes/sqlite';
 import { DEFAULT_START_TIMESTAMP_MS } from '../simulator/ride';
@@ -9,15 +10,39 @@ import { DEFAULT_START_TIMESTAMP_MS } from '../simulator/ride';
 export interface TestApp {
   database: FakeSqlDatabase;
   platform: FakePlatform;
+  server: FakeServer;
   services: Services;
 }
 
+interface TestAppOptions {
+  /** Display name of a new rider who starts signed in. */
+  signedInAs?: string;
+}
+
 /** A fresh install on fakes, with fake timers that start at `DEFAULT_START_TIMESTAMP_MS`. */
-export async function createTestApp(): Promise<TestApp> {
+export async function createTestApp({ signedInAs }: TestAppOptions = {}): Promise<TestApp> {
   const database = await createSqliteDatabase();
-  jest.useFakeTimers({ now: DEFAULT_START_TIMESTAMP_MS });
+  jest.useFakeTimers({
+    now: DEFAULT_START_TIMESTAMP_MS,
+    // React schedules its work with these, and stalls when a test ends with one pending.
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+  });
   const platform = createFakePlatform(database);
-  return { database, platform, services: createServices(platform) };
+  const server = createFakeServer(platform.network);
+  const app = { database, platform, server, services: createServices(platform, server.createApi) };
+  if (signedInAs !== undefined) await signInAs(app, server.addRider(signedInAs));
+  return app;
+}
+
+export async function signInAs({ server, services }: TestApp, uid: string): Promise<void> {
+  const { token, profile } = server.createSession(uid);
+  await services.session.startSession(token, profile);
+}
+
+/** The same install after the process was killed: only its storage and the server remain. */
+export function relaunchTestApp(app: TestApp): TestApp {
+  jest.clearAllTimers();
+  return { ...app, services: createServices(app.platform, app.server.createApi) };
 }
 
 /** Renders the whole app and waits for its tabs. */

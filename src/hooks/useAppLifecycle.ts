@@ -5,7 +5,7 @@ import { useIsAppActive } from './useIsAppActive';
 import type { Services } from '../services/services';
 
 /** Connects the services to foreground and connection changes while the app has a screen. */
-export function useAppLifecycle({ network, recording }: Services): void {
+export function useAppLifecycle({ network, recording, session }: Services): void {
   const isAppActive = useIsAppActive();
 
   useEffect(
@@ -15,6 +15,8 @@ export function useAppLifecycle({ network, recording }: Services): void {
 
   useEffect(() => {
     focusManager.setFocused(isAppActive);
-    if (isAppActive) void recording.reconcile();
-  }, [isAppActive, recording]);
+    if (!isAppActive) return;
+    void recording.reconcile();
+    void session.restoreSession();
+  }, [isAppActive, recording, session]);
 }

@@ -4,6 +4,8 @@ const STALE_TIME_MS = 60_000;
 
 /** Prefix of every query that reads local runs. */
 export const LOCAL_RUNS_KEY = 'localRuns';
+/** Prefix of every query that reads the server. Their data is cleared when the account changes. */
+export const REMOTE_KEY = 'remote';
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -22,4 +24,12 @@ export function createQueryClient(): QueryClient {
 
 export function invalidateLocalRuns(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: [LOCAL_RUNS_KEY] });
+}
+
+/** Refetches the remote queries whose key starts with `key`; by default, all of them. */
+export function invalidateRemoteQueries(
+  queryClient: QueryClient,
+  key: readonly unknown[] = [],
+): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: [REMOTE_KEY, ...key] });
 }
