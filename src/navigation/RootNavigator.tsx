@@ -9,19 +9,22 @@ import type { ReactElement } from 'react';
 
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { BlockedRidersScreen } from '../screens/account/BlockedRidersScreen';
 import { MyUploadsScreen } from '../screens/account/MyUploadsScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { ComparePickerScreen } from '../screens/compare/ComparePickerScreen';
 import { CompareScreen } from '../screens/compare/CompareScreen';
 import { FeedbackScreen } from '../screens/feedback/FeedbackScreen';
+import { RiderSearchScreen } from '../screens/friends/RiderSearchScreen';
 import { GpxImportScreen } from '../screens/gpx/GpxImportScreen';
 import { PublicRunScreen } from '../screens/publicRun/PublicRunScreen';
 import { DaySummaryScreen } from '../screens/record/DaySummaryScreen';
+import { ReportScreen } from '../screens/report/ReportScreen';
 import { RunDetailScreen } from '../screens/runDetail/RunDetailScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { ShareRunScreen } from '../screens/share/ShareRunScreen';
-import { SpotScreen } from '../screens/spots/SpotScreen';
+import { SpotScreen } from '../screens/spot/SpotScreen';
 import { useTheme, type Theme } from '../theme';
 
 const Stack = createStackNavigator<RootStackParamList>();
@@ -43,6 +46,7 @@ function createNavigationTheme({ colorScheme, colors }: Theme): NavigationTheme 
 
 export function RootNavigator(): ReactElement {
   const theme = useTheme();
+  useLiveUpdates();
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>
       <BottomSheetModalProvider>
@@ -56,6 +60,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="GpxImport" component={GpxImportScreen} />
           <Stack.Screen name="Spot" component={SpotScreen} />
           <Stack.Screen name="PublicRun" component={PublicRunScreen} />
+          <Stack.Screen name="RiderSearch" component={RiderSearchScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen name="MyUploads" component={MyUploadsScreen} />

@@ -22,6 +22,9 @@ export type RootStackParamList = {
   GpxImport: undefined;
   Spot: { spotId: string };
   PublicRun: { remoteId: string };
+  RiderSearch: undefined;
+  /** Without `remoteId`, the report is about the rider. */
+  Report: { riderUid: string; riderName: string; remoteId?: string };
   Settings: undefined;
   SignIn: undefined;
   MyUploads: undefined;

@@ -1,1 +1,67 @@
-export const friends = {} as const;
+export const friends = {
+  signedOut: {
+    title: 'Ride with your crew',
+    message: 'Sign in to follow friends, see their latest runs and compare corner by corner.',
+  },
+  sections: { label: 'Friends list', feed: 'Feed', following: 'Following' },
+  findFriends: 'Find your friends',
+  feed: {
+    empty: 'No runs from friends yet',
+    emptyMessage: 'When a rider you follow uploads a run, it shows up here.',
+  },
+  following: {
+    empty: 'You don’t follow anyone yet',
+    emptyMessage: 'Search for riders by their display name.',
+  },
+  search: {
+    title: 'Find riders',
+    label: 'Display name',
+    placeholder: 'Search by name',
+    prompt: 'Who do you ride with?',
+    promptMessage: 'Follow them to get their runs in your feed.',
+    empty: 'No riders found',
+    emptyMessage: 'Nobody’s name matches “{{text}}”. Check the spelling.',
+  },
+  follow: {
+    follow: 'Follow',
+    following: 'Following',
+    followNamed: 'Follow {{name}}',
+    unfollowNamed: 'Unfollow {{name}}',
+    followFailed: 'Couldn’t follow {{name}}. {{reason}}',
+    unfollowFailed: 'Couldn’t unfollow {{name}}. {{reason}}',
+  },
+  riderMenu: 'Report or block {{name}}',
+  block: {
+    action: 'Block rider',
+    title: 'Block {{name}}?',
+    message:
+      'You won’t see each other’s runs, and you’ll stop following each other. You can unblock them in Settings.',
+    confirm: 'Block',
+    done: '{{name}} is blocked.',
+    failed: 'Couldn’t block {{name}}. {{reason}}',
+  },
+  report: {
+    run: 'Report run',
+    rider: 'Report rider',
+    reasonLabel: 'What’s wrong?',
+    reasons: {
+      cheating: 'Cheating or fake data',
+      offensive: 'Offensive name or text',
+      dangerous: 'Puts others in danger',
+      other: 'Something else',
+    },
+    reasonRequired: 'Choose a reason.',
+    detailsLabel: 'Details (optional)',
+    detailsHint: 'The rider won’t know who reported them.',
+    detailsTooLong: 'Use at most {{max, number}} characters.',
+    send: 'Send report',
+    done: 'Report sent. Thank you.',
+    failed: 'Couldn’t send your report',
+    discard: {
+      title: 'Discard this report?',
+      message: 'What you wrote hasn’t been sent.',
+      confirm: 'Discard',
+      dismiss: 'Keep writing',
+    },
+  },
+} as const;

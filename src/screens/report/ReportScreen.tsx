@@ -1,0 +1,93 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ReasonPicker } from './ReasonPicker';
+import { describeError } from '../../api/describeError';
+import type { ReportReason, ReportRequest } from '../../api/types';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { StackScreen } from '../../components/layout/StackScreen';
+import { TextField } from '../../components/TextField';
+import { isWithinLimit, type TextLimit } from '../../domain/limits';
+import { useServices } from '../../hooks/useServices';
+import type { RootScreenProps } from '../../navigation/routes';
+import { showDialog } from '../../store/dialogStore';
+import { showToast } from '../../store/toastStore';
+
+const DETAILS_LIMIT: TextLimit = { min: 0, max: 2000 };
+
+export function ReportScreen({ route, navigation }: RootScreenProps<'Report'>): ReactElement {
+  const { riderUid, riderName, remoteId } = route.params;
+  const { t } = useTranslation();
+  const { api } = useServices();
+  const [reason, setReason] = useState<ReportReason | null>(null);
+  const [details, setDetails] = useState('');
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const { mutate, error, isPending, isSuccess } = useMutation({
+    mutationFn: (report: ReportRequest) => api.sendReport(report),
+    onSuccess: () => showToast(t('friends.report.done'), 'positive'),
+  });
+  const trimmedDetails = details.trim();
+  const areDetailsValid = isWithinLimit(details, DETAILS_LIMIT);
+
+  usePreventRemove(trimmedDetails !== '' && !isSuccess, async ({ data }) => {
+    const actionId = await showDialog({
+      icon: 'flag',
+      title: t('friends.report.discard.title'),
+      message: t('friends.report.discard.message'),
+      actions: [
+        { id: 'discard', label: t('friends.report.discard.confirm'), variant: 'destructive' },
+      ],
+      dismissLabel: t('friends.report.discard.dismiss'),
+    });
+    if (actionId !== null) navigation.dispatch(data.action);
+  });
+
+  // An effect, because the screen can only close after the render that lifts `usePreventRemove`.
+  useEffect(() => {
+    if (isSuccess) navigation.goBack();
+  }, [isSuccess, navigation]);
+
+  function submitReport(): void {
+    setWasSubmitted(true);
+    if (reason === null || !areDetailsValid) return;
+    mutate({ riderUid, runId: remoteId, reason, details: trimmedDetails || null });
+  }
+
+  return (
+    <StackScreen
+      title={remoteId ? t('friends.report.run') : t('friends.report.rider')}
+      subtitle={riderName}
+    >
+      <ScreenScrollView>
+        <ReasonPicker
+          reason={reason}
+          errorMessage={wasSubmitted && !reason ? t('friends.report.reasonRequired') : null}
+          onChange={setReason}
+        />
+        <TextField
+          multiline
+          label={t('friends.report.detailsLabel')}
+          hint={t('friends.report.detailsHint')}
+          value={details}
+          onChangeText={setDetails}
+          errorMessage={
+            areDetailsValid ? null : t('friends.report.detailsTooLong', { max: DETAILS_LIMIT.max })
+          }
+        />
+        {error && (
+          <Banner
+            icon="exclamation-triangle"
+            tone="negative"
+            title={t('friends.report.failed')}
+            message={describeError(error)}
+          />
+        )}
+        <Button label={t('friends.report.send')} isLoading={isPending} onPress={submitReport} />
+      </ScreenScrollView>
+    </StackScreen>
+  );
+}

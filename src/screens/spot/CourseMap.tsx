@@ -1,0 +1,43 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SpotDetail } from '../../api/types';
+import { MapPanel } from '../../components/map/MapPanel';
+import { useTheme } from '../../theme';
+
+const LINE_WIDTH = 4;
+
+interface CourseMapProps {
+  spot: SpotDetail;
+  /** Null shows every course. */
+  courseId: string | null;
+}
+
+/** Where a spot's courses are. A spot without a course shows its first run. */
+export function CourseMap({ spot, courseId }: CourseMapProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const routes = useMemo(() => {
+    const courses = spot.courses.filter((course) => courseId === null || course.id === courseId);
+    return courses.length > 0 ? courses : [spot];
+  }, [spot, courseId]);
+  const focusCoordinates = useMemo(() => routes.flatMap((route) => route.thumbnail), [routes]);
+
+  return (
+    <MapPanel
+      focusCoordinates={focusCoordinates}
+      polylines={routes.map(({ id, thumbnail }) => ({
+        id,
+        coordinates: thumbnail,
+        color: colors.accentFill,
+        width: LINE_WIDTH,
+      }))}
+      markers={routes.map(({ id, thumbnail }) => ({
+        id,
+        coordinate: thumbnail[0],
+        icon: 'start',
+        accessibilityLabel: t('common.map.start'),
+      }))}
+    />
+  );
+}

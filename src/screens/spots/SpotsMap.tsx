@@ -1,0 +1,93 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { SpotListItem } from '../../api/types';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { MapPanel } from '../../components/map/MapPanel';
+import type { MapMarker } from '../../components/map/types';
+import { Touchable } from '../../components/Touchable';
+import type { Coordinate } from '../../domain/geo';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { createStylesHook, RADIUS, SCREEN_MARGIN, SPACING } from '../../theme';
+
+function SpotCallout({ spot }: { spot: SpotListItem }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={t('spots.open', { name: spot.name })}
+      onPress={() => navigation.navigate('Spot', { spotId: spot.id })}
+      style={styles.callout}
+    >
+      <View style={styles.calloutText}>
+        <AppText variant="bodyStrong" numberOfLines={1}>
+          {spot.name}
+        </AppText>
+        <AppText variant="secondary" color="textMuted">
+          {t('common.runCount', { count: spot.runCount })}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" color="accent" size={12} />
+    </Touchable>
+  );
+}
+
+interface SpotsMapProps {
+  spots: readonly SpotListItem[];
+  riderCoordinate: Coordinate | null;
+}
+
+/** One marker per spot. Pressing a marker toggles a callout that opens the spot. */
+export function SpotsMap({ spots, riderCoordinate }: SpotsMapProps): ReactElement {
+  const { t } = useTranslation();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedSpot = spots.find((spot) => spot.id === selectedId);
+  const focusCoordinates = useMemo(
+    () => (riderCoordinate ? [riderCoordinate, ...spots] : spots),
+    [riderCoordinate, spots],
+  );
+
+  const markers = spots.map((spot): MapMarker => ({
+    id: spot.id,
+    coordinate: spot,
+    icon: 'spot',
+    accessibilityLabel: t('spots.marker', { name: spot.name }),
+    onPress: () => setSelectedId(spot.id === selectedId ? null : spot.id),
+  }));
+  if (riderCoordinate) {
+    markers.unshift({
+      id: 'position',
+      coordinate: riderCoordinate,
+      icon: 'otherRider',
+      accessibilityLabel: t('spots.yourPosition'),
+    });
+  }
+
+  return (
+    <MapPanel polylines={[]} markers={markers} focusCoordinates={focusCoordinates}>
+      {selectedSpot && <SpotCallout spot={selectedSpot} />}
+    </MapPanel>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  callout: {
+    position: 'absolute',
+    right: SCREEN_MARGIN,
+    bottom: SPACING.sm,
+    maxWidth: '62%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.sm,
+    borderWidth: 1,
+    borderColor: colors.accentFill,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.surface,
+  },
+  calloutText: { flexShrink: 1 },
+}));
