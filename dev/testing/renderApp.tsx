@@ -22,11 +22,7 @@ interface TestAppOptions {
 /** A fresh install on fakes, with fake timers that start at `DEFAULT_START_TIMESTAMP_MS`. */
 export async function createTestApp({ signedInAs }: TestAppOptions = {}): Promise<TestApp> {
   const database = await createSqliteDatabase();
-  jest.useFakeTimers({
-    now: DEFAULT_START_TIMESTAMP_MS,
-    // React schedules its work with these, and stalls when a test ends with one pending.
-    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
-  });
+  jest.useFakeTimers({ now: DEFAULT_START_TIMESTAMP_MS });
   const platform = createFakePlatform(database);
   const server = createFakeServer(platform.network);
   const app = { database, platform, server, services: createServices(platform, server.createApi) };

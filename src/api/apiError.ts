@@ -3,6 +3,8 @@ import type { ErrorResponse } from './types';
 /** The server's codes, and three for a call that got no answer from the server. */
 export type ApiErrorCode = ErrorResponse['code'] | 'unreachable' | 'timeout' | 'invalid_response';
 
+export const CONNECTION_ERROR_CODES: ApiErrorCode[] = ['unreachable', 'timeout'];
+
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
 
@@ -18,5 +20,5 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
 }
 
 export function isConnectionError(error: unknown): boolean {
-  return hasErrorCode(error, 'unreachable', 'timeout');
+  return hasErrorCode(error, ...CONNECTION_ERROR_CODES);
 }

@@ -5,7 +5,7 @@ import type { paths } from './schema';
 import type { ErrorResponse } from './types';
 import type { Transport } from '../services/platformServices';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export type Operation<Data> = (
   client: Client<paths>,

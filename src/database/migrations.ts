@@ -37,6 +37,8 @@ export const MIGRATIONS: readonly string[] = [
     vertical_drop_m, id
   );
   CREATE INDEX runs_bounds ON runs (min_lat, max_lat, min_lng, max_lng, started_at_ms, id);
+  CREATE INDEX runs_without_city ON runs (started_at_ms)
+    WHERE spot_name IS NULL OR country_code IS NULL;
 
   CREATE TABLE track_points (
     run_id TEXT NOT NULL REFERENCES runs (id) ON DELETE CASCADE,
@@ -71,10 +73,14 @@ export const MIGRATIONS: readonly string[] = [
     run_id TEXT PRIMARY KEY NOT NULL REFERENCES runs (id) ON DELETE CASCADE,
     owner_uid TEXT NOT NULL,
     queued_at_ms INTEGER NOT NULL,
-    attempt_count INTEGER NOT NULL DEFAULT 0,
-    was_sent INTEGER NOT NULL DEFAULT 0,
     failure_code TEXT,
     failure_message TEXT
+  );
+
+  CREATE TABLE upload_cancellations (
+    run_id TEXT NOT NULL,
+    owner_uid TEXT NOT NULL,
+    PRIMARY KEY (run_id, owner_uid)
   );
 
   CREATE TABLE recording_session (

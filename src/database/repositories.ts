@@ -8,12 +8,18 @@ import {
   createRecordingSessionRepository,
   type RecordingSessionRepository,
 } from './recordingSessionRepository';
+import { createRunCityQueries, type RunCityQueries } from './runCityQueries';
 import { createRunRepository, type RunRepository } from './runRepository';
 import type { NewRun } from './runTypes';
 import { createSettingsRepository, type SettingsRepository } from './settingsRepository';
 import type { SqlDatabase } from './sqlDatabase';
 import { createTrackPointRepository, type TrackPointRepository } from './trackPointRepository';
 import { createTransactionRunner, type TransactionRunner } from './transactionRunner';
+import {
+  createUploadCancellationRepository,
+  type UploadCancellationRepository,
+} from './uploadCancellationRepository';
+import { createUploadQueueRepository, type UploadQueueRepository } from './uploadQueueRepository';
 import { computePins } from '../domain/pins';
 
 export interface Repositories {
@@ -23,6 +29,9 @@ export interface Repositories {
   settings: SettingsRepository;
   recordingSession: RecordingSessionRepository;
   recordingPoints: RecordingPointRepository;
+  runCities: RunCityQueries;
+  uploadQueue: UploadQueueRepository;
+  uploadCancellations: UploadCancellationRepository;
   runInTransaction: TransactionRunner;
   /** Stores all of the runs, with their summaries, points, pins and thumbnails, or none. */
   saveRuns(newRuns: readonly NewRun[]): void;
@@ -51,6 +60,9 @@ export function createRepositories(database: SqlDatabase): Repositories {
     settings: createSettingsRepository(database),
     recordingSession: createRecordingSessionRepository(database),
     recordingPoints: createRecordingPointRepository(database),
+    runCities: createRunCityQueries(database),
+    uploadQueue: createUploadQueueRepository(database),
+    uploadCancellations: createUploadCancellationRepository(database),
     runInTransaction,
     saveRuns: (newRuns) => runInTransaction(() => newRuns.forEach(saveRun)),
   };

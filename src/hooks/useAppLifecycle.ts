@@ -2,10 +2,12 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useIsAppActive } from './useIsAppActive';
+import { startForegroundSync } from '../services/foregroundSync';
 import type { Services } from '../services/services';
 
 /** Connects the services to foreground and connection changes while the app has a screen. */
-export function useAppLifecycle({ network, recording, session }: Services): void {
+export function useAppLifecycle(services: Services): void {
+  const { network, recording } = services;
   const isAppActive = useIsAppActive();
 
   useEffect(
@@ -17,6 +19,6 @@ export function useAppLifecycle({ network, recording, session }: Services): void
     focusManager.setFocused(isAppActive);
     if (!isAppActive) return;
     void recording.reconcile();
-    void session.restoreSession();
-  }, [isAppActive, recording, session]);
+    return startForegroundSync(services);
+  }, [isAppActive, recording, services]);
 }

@@ -2,25 +2,64 @@ import { useTranslation } from 'react-i18next';
 
 import { useChangeRuns } from './useRuns';
 import { useServices } from './useServices';
+import { describeError } from '../api/describeError';
 import type { Run } from '../domain/run';
 import { showDialog } from '../store/dialogStore';
+import { showToast } from '../store/toastStore';
+
+type UploadState = 'local' | 'queued' | 'ownUpload' | 'otherUpload';
+
+function getUploadState(run: Run, signedInUid: string | null): UploadState {
+  if (run.uploaded) return run.ownerUid === signedInUid ? 'ownUpload' : 'otherUpload';
+  return run.pendingUpload ? 'queued' : 'local';
+}
 
 /** Returns a function that deletes a run after a confirmation, and resolves with its success. */
 export function useDeleteRun(): (run: Run) => Promise<boolean> {
   const { t } = useTranslation();
-  const { recording } = useServices();
+  const { recording, repositories, session, uploads } = useServices();
   const changeRuns = useChangeRuns();
 
-  return async (run) => {
-    const actionId = await showDialog({
+  function confirmDeletion(run: Run): Promise<'run' | 'runAndUpload' | null> {
+    const uploadState = getUploadState(run, session.getUid());
+    const variant = 'destructive';
+    return showDialog({
       icon: 'trash-alt',
       tone: 'negative',
       title: t('upload.deleteRun.title'),
-      message: t('upload.deleteRun.message', { name: run.name }),
-      actions: [{ id: 'delete', label: t('common.delete'), variant: 'destructive' }],
+      message: t(`upload.deleteRun.${uploadState}`, { name: run.name }),
+      actions:
+        uploadState === 'ownUpload'
+          ? [
+              { id: 'runAndUpload', label: t('upload.deleteRun.withUpload'), variant },
+              { id: 'run', label: t('upload.deleteRun.keepUpload'), variant },
+            ]
+          : [{ id: 'run', label: t('common.delete'), variant }],
     });
-    if (actionId === null) return false;
+  }
+
+  async function deleteUpload(remoteId: string): Promise<boolean> {
+    showToast(t('upload.remove.pending'));
+    try {
+      await uploads.removeUpload(remoteId);
+      showToast(t('upload.deleteRun.done'), 'positive');
+      return true;
+    } catch (error) {
+      showToast(t('upload.deleteRun.failed', { reason: describeError(error) }), 'negative');
+      return false;
+    }
+  }
+
+  return async (run) => {
+    // Read before the dialog: the cancellation must also undo an upload that completes behind it.
+    const queuedUpload = repositories.uploadQueue.getEntry(run.id);
+    const scope = await confirmDeletion(run);
+    if (scope === null) return false;
+    if (scope === 'runAndUpload' && run.remoteId !== null && !(await deleteUpload(run.remoteId))) {
+      return false;
+    }
     return changeRuns((runs) => {
+      if (queuedUpload) uploads.cancelUpload(queuedUpload);
       runs.deleteRun(run.id);
       recording.reloadDay();
     });

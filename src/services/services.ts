@@ -1,10 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { createAccountService, type AccountService } from './accountService';
+import { createCityLookup, type CityLookup } from './cityLookup';
 import { getDefaultRunName } from './defaultRunName';
 import type { PlatformServices } from './platformServices';
 import { createQueryClient, invalidateLocalRuns, REMOTE_KEY } from './queryClient';
 import { createRecordingService, type RecordingService } from './recordingService';
 import { createSessionService, type SessionService } from './sessionService';
+import { createUploadService, type UploadService } from './upload/uploadService';
 import type { Api } from '../api/api';
 import type { Credentials } from '../api/credentials';
 import { createHttpApi } from '../api/httpApi';
@@ -20,6 +23,9 @@ export interface Services extends PlatformServices {
   recording: RecordingService;
   session: SessionService;
   api: Api;
+  accounts: AccountService;
+  uploads: UploadService;
+  cityLookup: CityLookup;
 }
 
 /** Call once per JavaScript runtime: the location task and the screens share the result. */
@@ -58,5 +64,13 @@ export function createServices(
     }
   });
 
-  return { ...platform, repositories, queryClient, settingsStore, recording, session, api };
+  const dependencies = { ...platform, repositories, queryClient, session, api };
+  return {
+    ...dependencies,
+    settingsStore,
+    recording,
+    accounts: createAccountService(dependencies),
+    uploads: createUploadService(dependencies),
+    cityLookup: createCityLookup(dependencies),
+  };
 }

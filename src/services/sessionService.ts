@@ -11,6 +11,7 @@ const ACCOUNT_KEY = 'account';
 
 export interface SessionService extends Credentials {
   store: SessionStore;
+  getUid(): string | null;
   /** Reads the stored session, without the network. Later calls do nothing. Never rejects. */
   restoreSession(): Promise<void>;
   startSession(token: string, account: Account): Promise<void>;
@@ -35,8 +36,8 @@ export function createSessionService({
   /** Null while signed out, and while signed in until the keychain has been read. */
   let cachedToken: string | null = null;
 
-  function getUid(): string | undefined {
-    return store.getState().account?.uid;
+  function getUid(): string | null {
+    return store.getState().account?.uid ?? null;
   }
 
   function writeAccount({ uid, email, displayName }: Account): Promise<void> {
@@ -69,6 +70,7 @@ export function createSessionService({
 
   return {
     store,
+    getUid,
     endSession,
 
     async restoreSession() {
@@ -90,7 +92,7 @@ export function createSessionService({
 
     async getToken() {
       const uid = getUid();
-      if (uid === undefined || cachedToken !== null) return cachedToken;
+      if (uid === null || cachedToken !== null) return cachedToken;
 
       // A keychain error fails this call alone: the session stays, and the next call reads again.
       const storedToken = await tokenStore.readToken();

@@ -1,1 +1,17 @@
-export const feedback = {} as const;
+export const feedback = {
+  title: 'Send Feedback',
+  heading: 'Tell us what you think',
+  message: 'Found a bug, or miss a feature? It goes straight to the people who make Dropline.',
+  label: 'Your message',
+  placeholder: 'What happened, or what would make it better?',
+  characterCount: '{{characterCount, number}} of {{max, number}} characters',
+  empty: 'Write a message first.',
+  tooLong: 'That’s {{characterCount, number}} characters. Use {{max, number}} at most.',
+  submit: 'Send',
+  note: 'Sent with the app version. Your mail app then opens with a copy, in case you’d like a reply.',
+  failedTitle: 'Not sent. Your message is kept here.',
+  mailSubject: 'Dropline feedback',
+  mailSignature: 'Dropline {{appVersion}}',
+  sentTitle: 'Thank you',
+  sentMessage: 'Your feedback reached us.',
+} as const;

@@ -1,6 +1,61 @@
 export const upload = {
+  action: 'Upload',
+  signIn: 'Sign in to upload',
+  privacy: {
+    title: 'Make this run public?',
+    message: 'Your route and display name will be visible to everyone.',
+    confirm: 'Upload run',
+  },
+  uploaded: 'Uploaded. #{{rank, number}} for top speed at {{spot}}.',
+  queued: 'Queued, will upload when online.',
+  queueUploaded_one: 'Your queued run is now public.',
+  queueUploaded_other: '{{count, number}} queued runs are now public.',
+  failed: 'Couldn’t upload “{{name}}”. {{reason}}',
+  queue: {
+    uploading: { title: 'Uploading…', message: 'You can leave this screen.' },
+    waiting: { title: 'Waiting to upload', message: 'This run is next in line.' },
+    offline: {
+      title: 'Waiting for a connection',
+      message: 'Dropline tries again when you reconnect or reopen it.',
+    },
+    failed: { title: 'Upload didn’t go through' },
+    signedOut: {
+      title: 'Waiting for you to sign in',
+      message: 'This run uploads once the account that queued it signs in.',
+    },
+    otherAccount: {
+      title: 'Queued by another account',
+      message: 'It uploads only when that account signs in.',
+    },
+    cancel: 'Cancel upload',
+  },
+  public: {
+    title: 'This run is public',
+    rank: '#{{rank, number}} of {{runCount, number}}',
+    rankDescription: 'Top speed at {{spot}}',
+    openLeaderboard: '{{rank}}. Open the {{spot}} leaderboard',
+    loadingRank: 'Finding its rank…',
+    signIn: 'Sign in to see its rank.',
+  },
+  remove: {
+    action: 'Remove upload',
+    title: 'Remove this upload?',
+    message: '“{{name}}” leaves the leaderboards and feeds. A copy on this phone stays.',
+    confirm: 'Remove',
+    pending: 'Removing the upload…',
+    done: 'Upload removed.',
+    failed: 'Couldn’t remove the upload. {{reason}}',
+  },
   deleteRun: {
     title: 'Delete this run?',
-    message: '“{{name}}” is removed from this phone. This can’t be undone.',
+    local: '“{{name}}” is removed from this phone. This can’t be undone.',
+    queued: '“{{name}}” is removed from this phone, and its upload is cancelled.',
+    ownUpload: '“{{name}}” is also public. Delete the upload as well?',
+    otherUpload:
+      '“{{name}}” is removed from this phone. Its upload stays public until you sign in to the account that uploaded it and remove it under My uploads.',
+    withUpload: 'Delete run and upload',
+    keepUpload: 'Delete run, keep upload',
+    done: 'Run and upload deleted.',
+    failed: 'Nothing was deleted. {{reason}}',
   },
 } as const;

@@ -1,15 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import type { StoredRun } from '../../database/runTypes';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { SPACING } from '../../theme';
+import { PublicUploadCard } from '../upload/PublicUploadCard';
+import { QueuedUploadCard } from '../upload/QueuedUploadCard';
+import { UploadButton } from '../upload/UploadButton';
+
+/** With less room than this beside Share Screenshot, as with large text, the buttons stack. */
+const UPLOAD_BUTTON_MIN_WIDTH = 128;
 
 export function RunActions({ run }: { run: StoredRun }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (
     <>
+      {run.pendingUpload && <QueuedUploadCard runId={run.id} />}
+      {run.remoteId !== null && <PublicUploadCard run={run} remoteId={run.remoteId} />}
       <Button
         label={t('runs.detail.compare')}
         icon="exchange-alt"
@@ -17,12 +27,24 @@ export function RunActions({ run }: { run: StoredRun }): ReactElement {
           navigation.push('ComparePicker', { base: { source: 'local', runId: run.id } })
         }
       />
-      <Button
-        label={t('runs.detail.share')}
-        icon="share-alt"
-        variant="secondary"
-        onPress={() => navigation.navigate('ShareRun', { runId: run.id })}
-      />
+      <View style={styles.row}>
+        {!run.pendingUpload && !run.uploaded && (
+          <UploadButton runId={run.id} style={styles.uploadButton} />
+        )}
+        <Button
+          label={t('runs.detail.share')}
+          icon="share-alt"
+          variant="secondary"
+          onPress={() => navigation.navigate('ShareRun', { runId: run.id })}
+          style={styles.shareButton}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.md },
+  uploadButton: { flexGrow: 3, flexBasis: UPLOAD_BUTTON_MIN_WIDTH },
+  shareButton: { flexGrow: 1 },
+});
