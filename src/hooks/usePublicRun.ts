@@ -9,7 +9,7 @@ export function usePublicRun(remoteId: string): UseQueryResult<PublicRunDetail> 
   return useRemoteQuery(['publicRun', remoteId], (api) => api.getRun(remoteId));
 }
 
-/** An uploaded track never changes, so not even an invalidation downloads it again. */
+/** A track never changes, so once it is loaded not even an invalidation downloads it again. */
 export function usePublicTrack(remoteId: string): UseQueryResult<RunTrack> {
   return useRemoteQuery(
     ['publicTrack', remoteId],
@@ -17,6 +17,6 @@ export function usePublicTrack(remoteId: string): UseQueryResult<RunTrack> {
       const { points } = await api.getTrack(remoteId);
       return { points, pins: computePins(points) };
     },
-    { staleTime: 'static' },
+    { staleTime: ({ state }) => (state.data ? 'static' : 0) },
   );
 }

@@ -43,7 +43,9 @@ export const friends = {
   report: {
     run: 'Report run',
     rider: 'Report rider',
-    reasonLabel: 'What’s wrong?',
+    title: 'What’s wrong?',
+    message: 'The rider won’t know who reported them.',
+    reasonLabel: 'Reason',
     reasons: {
       cheating: 'Cheating or fake data',
       offensive: 'Offensive name or text',
@@ -52,7 +54,6 @@ export const friends = {
     },
     reasonRequired: 'Choose a reason.',
     detailsLabel: 'Details (optional)',
-    detailsHint: 'The rider won’t know who reported them.',
     detailsTooLong: 'Use at most {{max, number}} characters.',
     send: 'Send report',
     done: 'Report sent. Thank you.',

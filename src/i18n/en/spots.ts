@@ -25,7 +25,7 @@ export const spots = {
     world: 'Showing spots worldwide',
     locating: 'Finding your position…',
     needsForeground: {
-      message: 'Your location finds the closest ones.',
+      message: 'Share your location to see the closest ones.',
       action: 'Use my location',
     },
     foregroundDenied: {

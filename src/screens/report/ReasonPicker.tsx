@@ -21,7 +21,7 @@ export function ReasonPicker({ reason, errorMessage, onChange }: ReasonPickerPro
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={t('friends.report.reasonLabel')} style={styles.picker}>
-      <RowGroup title={t('friends.report.reasonLabel')}>
+      <RowGroup>
         {REASONS.map((option) => (
           <Touchable
             key={option}
@@ -47,7 +47,7 @@ export function ReasonPicker({ reason, errorMessage, onChange }: ReasonPickerPro
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  picker: { gap: SPACING.sm, marginBottom: SPACING.sm },
+  picker: { gap: SPACING.sm },
   option: {
     flexDirection: 'row',
     alignItems: 'center',

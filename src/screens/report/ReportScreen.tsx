@@ -8,11 +8,12 @@ import { describeError } from '../../api/describeError';
 import type { ReportReason, ReportRequest } from '../../api/types';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
+import { FormScrollView } from '../../components/layout/FormScrollView';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { TextField } from '../../components/TextField';
 import { isWithinLimit, type TextLimit } from '../../domain/limits';
 import { useServices } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
 import type { RootScreenProps } from '../../navigation/routes';
 import { showDialog } from '../../store/dialogStore';
 import { showToast } from '../../store/toastStore';
@@ -23,6 +24,7 @@ export function ReportScreen({ route, navigation }: RootScreenProps<'Report'>): 
   const { riderUid, riderName, remoteId } = route.params;
   const { t } = useTranslation();
   const { api } = useServices();
+  const { status } = useSession();
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [details, setDetails] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -32,6 +34,7 @@ export function ReportScreen({ route, navigation }: RootScreenProps<'Report'>): 
   });
   const trimmedDetails = details.trim();
   const areDetailsValid = isWithinLimit(details, DETAILS_LIMIT);
+  const signInAction = { label: t('account.signIn'), onPress: () => navigation.navigate('SignIn') };
 
   usePreventRemove(trimmedDetails !== '' && !isSuccess, async ({ data }) => {
     const actionId = await showDialog({
@@ -62,7 +65,7 @@ export function ReportScreen({ route, navigation }: RootScreenProps<'Report'>): 
       title={remoteId ? t('friends.report.run') : t('friends.report.rider')}
       subtitle={riderName}
     >
-      <ScreenScrollView>
+      <FormScrollView title={t('friends.report.title')} message={t('friends.report.message')}>
         <ReasonPicker
           reason={reason}
           errorMessage={wasSubmitted && !reason ? t('friends.report.reasonRequired') : null}
@@ -71,7 +74,6 @@ export function ReportScreen({ route, navigation }: RootScreenProps<'Report'>): 
         <TextField
           multiline
           label={t('friends.report.detailsLabel')}
-          hint={t('friends.report.detailsHint')}
           value={details}
           onChangeText={setDetails}
           errorMessage={
@@ -84,10 +86,11 @@ export function ReportScreen({ route, navigation }: RootScreenProps<'Report'>): 
             tone="negative"
             title={t('friends.report.failed')}
             message={describeError(error)}
+            actions={status === 'signedOut' ? [signInAction] : undefined}
           />
         )}
         <Button label={t('friends.report.send')} isLoading={isPending} onPress={submitReport} />
-      </ScreenScrollView>
+      </FormScrollView>
     </StackScreen>
   );
 }

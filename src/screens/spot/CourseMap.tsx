@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { SpotDetail } from '../../api/types';
 import { MapPanel } from '../../components/map/MapPanel';
+import type { MapMarker } from '../../components/map/types';
+import type { Coordinate } from '../../domain/geo';
 import { useTheme } from '../../theme';
 
 const LINE_WIDTH = 4;
@@ -23,6 +25,10 @@ export function CourseMap({ spot, courseId }: CourseMapProps): ReactElement {
   }, [spot, courseId]);
   const focusCoordinates = useMemo(() => routes.flatMap((route) => route.thumbnail), [routes]);
 
+  function createMarker(id: string, icon: 'start' | 'finish', coordinate: Coordinate): MapMarker {
+    return { id: `${id}:${icon}`, icon, coordinate, accessibilityLabel: t(`common.map.${icon}`) };
+  }
+
   return (
     <MapPanel
       focusCoordinates={focusCoordinates}
@@ -32,12 +38,10 @@ export function CourseMap({ spot, courseId }: CourseMapProps): ReactElement {
         color: colors.accentFill,
         width: LINE_WIDTH,
       }))}
-      markers={routes.map(({ id, thumbnail }) => ({
-        id,
-        coordinate: thumbnail[0],
-        icon: 'start',
-        accessibilityLabel: t('common.map.start'),
-      }))}
+      markers={routes.flatMap(({ id, thumbnail }) => [
+        createMarker(id, 'start', thumbnail[0]),
+        createMarker(id, 'finish', thumbnail[thumbnail.length - 1]),
+      ])}
     />
   );
 }

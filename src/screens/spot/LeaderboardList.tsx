@@ -17,7 +17,7 @@ function SafetyNote(): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.safetyNote}>
-      <IconChip icon="hard-hat" tone="textMuted" />
+      <IconChip icon="shield-alt" tone="textMuted" />
       <AppText variant="secondary" color="textMuted" style={styles.safetyText}>
         {t('spots.leaderboard.safetyNote')}
       </AppText>

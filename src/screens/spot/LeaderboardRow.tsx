@@ -86,7 +86,7 @@ export const LeaderboardRow = memo(function LeaderboardRow({
             </AppText>
           )}
         </View>
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="secondary" color="textMuted">
           {gap}
         </AppText>
       </View>

@@ -28,14 +28,9 @@ interface NearbySpotsProps {
 }
 
 export function NearbySpots({ onShowWorld }: NearbySpotsProps): ReactElement {
-  const { data: position, isFetching, refetch } = useRiderPosition();
+  const { data: position, refetch } = useRiderPosition();
   return position ? (
-    <NearbySpotList
-      position={position}
-      isLocating={isFetching}
-      onLocate={refetch}
-      onShowWorld={onShowWorld}
-    />
+    <NearbySpotList position={position} onLocate={refetch} onShowWorld={onShowWorld} />
   ) : (
     <ScreenScrollView>
       <Skeleton />
@@ -45,13 +40,11 @@ export function NearbySpots({ onShowWorld }: NearbySpotsProps): ReactElement {
 
 interface NearbySpotListProps extends NearbySpotsProps {
   position: RiderPosition;
-  isLocating: boolean;
   onLocate: () => unknown;
 }
 
 function NearbySpotList({
   position: { coordinate, problem },
-  isLocating,
   onLocate,
   onShowWorld,
 }: NearbySpotListProps): ReactElement {
@@ -82,7 +75,6 @@ function NearbySpotList({
                 : t('spots.fallback.country', { country })
             }
             problem={problem}
-            isLocating={isLocating}
             onRetry={onLocate}
           />
         )

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,17 +13,11 @@ interface PositionBannerProps {
   /** Names the spots that are shown instead. */
   title: string;
   problem: PositionProblem;
-  isLocating: boolean;
   onRetry: () => unknown;
 }
 
 /** Says why Near me has no position, and offers the remedy. */
-export function PositionBanner({
-  title,
-  problem,
-  isLocating,
-  onRetry,
-}: PositionBannerProps): ReactElement {
+export function PositionBanner({ title, problem, onRetry }: PositionBannerProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
 
@@ -41,18 +36,20 @@ export function PositionBanner({
     }
   }
 
-  const action = {
-    label: t(`spots.fallback.${problem}.action`),
-    onPress: () => resolveProblem().catch(services.crashReporter.reportError),
-  };
+  const { mutate, isPending } = useMutation({
+    mutationFn: resolveProblem,
+    onError: (error) => services.crashReporter.reportError(error),
+  });
+  const action = { label: t(`spots.fallback.${problem}.action`), onPress: () => mutate() };
+
   return (
     <View style={styles.banner}>
       <Banner
         icon="location-arrow"
         tone="info"
         title={title}
-        message={t(isLocating ? 'spots.fallback.locating' : `spots.fallback.${problem}.message`)}
-        actions={isLocating ? undefined : [action]}
+        message={t(isPending ? 'spots.fallback.locating' : `spots.fallback.${problem}.message`)}
+        actions={isPending ? undefined : [action]}
       />
     </View>
   );

@@ -58,13 +58,16 @@ export function SpotsMap({ spots, riderCoordinate }: SpotsMapProps): ReactElemen
     onPress: () => setSelectedId(spot.id === selectedId ? null : spot.id),
   }));
   if (riderCoordinate) {
-    markers.unshift({
+    markers.push({
       id: 'position',
       coordinate: riderCoordinate,
       icon: 'otherRider',
       accessibilityLabel: t('spots.yourPosition'),
     });
   }
+
+  // Later markers are drawn on top, and the first spots of the list matter most.
+  markers.reverse();
 
   return (
     <MapPanel polylines={[]} markers={markers} focusCoordinates={focusCoordinates}>

@@ -1,0 +1,68 @@
+import { EventEmitter, once } from 'node:events';
+
+import { expect, test } from './fixtures';
+import { signIn } from '../../e2e/support/accounts';
+import type { AppDriver } from '../../e2e/support/appDriver';
+import { API_URL } from '../../e2e/support/environment';
+
+const API_PATTERN = `${API_URL}/**`;
+const SERVER_ERROR = {
+  status: 500,
+  json: { code: 'internal_error', message: 'Something went wrong on our side.', field: null },
+};
+
+/** Each step starts on the loaded screen of the step before it. */
+const STEPS: Record<string, (app: AppDriver) => Promise<void>> = {
+  feed: (app) => app.openTab('Friends'),
+  following: (app) => app.selectOption('Following'),
+  async search(app) {
+    await app.pressButton('Find riders');
+    await app.getControl('textbox', 'Display name').fill('Demo');
+  },
+  async spots(app) {
+    await app.pressButton('Back');
+    await app.openTab('Spots');
+  },
+  spot: (app) => app.getText('Bormio').click(),
+  leaderboard: (app) => app.selectOption('Fastest time'),
+  'public-run': (app) => app.pressButton(/^Rank 1 /),
+};
+
+test('offline, error and loading states of Spots and Friends', async ({
+  app,
+  page,
+  captureScreen,
+}) => {
+  await app.pressButton('Settings');
+  await signIn(app, 'demo-a@example.com');
+  await app.pressButton('Back');
+  await expect(app.getText(/^Signed in as/)).toBeHidden();
+
+  for (const [name, openScreen] of Object.entries(STEPS)) {
+    await app.pressButton('Offline');
+    await openScreen(app);
+    await expect(app.getText('You’re offline')).toBeVisible();
+    await captureScreen(`${name}-offline`);
+
+    const responses = new EventEmitter();
+    const release = once(responses, 'release');
+    await page.route(API_PATTERN, (route) => release.then(() => route.fulfill(SERVER_ERROR)));
+    await app.pressButton('Online');
+    await expect(app.getControl('progressbar', 'Loading')).toBeVisible();
+    await captureScreen(`${name}-loading`);
+
+    responses.emit('release');
+    await expect(app.getText('Couldn’t load this')).toBeVisible();
+    await captureScreen(`${name}-error`);
+
+    await page.unroute(API_PATTERN);
+    await app.pressButton('Retry');
+    await expect(app.getText('Couldn’t load this')).toBeHidden();
+    await expect(app.getControl('progressbar', 'Loading')).toBeHidden();
+  }
+
+  await app.pressButton('Offline');
+  await app.pressButton('Back');
+  await expect(app.getControl('button', 'Retry')).toBeVisible();
+  await captureScreen('leaderboard-refresh-failed');
+});
