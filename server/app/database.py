@@ -2,12 +2,13 @@ from datetime import datetime
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import URL, DateTime, Double, MetaData, Select, Text, func, make_url
-from sqlalchemy.dialects.postgresql import JSONB
+from pydantic_core import from_json
+from sqlalchemy import JSON, URL, DateTime, Double, MetaData, Select, Text, func, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 from app.config import Settings
+from app.schemas import Coordinate
 
 CONNECT_TIMEOUT_S = 5
 
@@ -15,7 +16,7 @@ AnySelect = Select[*tuple[Any, ...]]
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreationTime = Annotated[datetime, mapped_column(server_default=func.now())]
-Thumbnail = Annotated[list[dict[str, float]], mapped_column(JSONB)]
+ThumbnailColumn = Annotated[list[Coordinate], mapped_column(JSON)]
 
 
 class Base(DeclarativeBase):
@@ -43,6 +44,7 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_pre_ping=True,
+        json_deserializer=from_json,
         # Parameters hold email addresses and coordinates, which must stay out of logs.
         hide_parameters=True,
         # A prepared statement's generic plan suits an average spot and is slow at a large one.
@@ -50,5 +52,9 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
     )
 
 
-async def fetch_rows(db: AsyncSession, statement: AnySelect) -> list[dict[str, Any]]:
-    return [row._asdict() for row in await db.execute(statement)]
+async def fetch_rows(
+    db: AsyncSession, statement: AnySelect, **parameters: object
+) -> list[dict[str, Any]]:
+    result = await db.execute(statement, parameters)
+    column_names = tuple(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result]

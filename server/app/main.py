@@ -1,5 +1,6 @@
 """Entry point of an API process: `uvicorn --factory app.main:create_app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -22,6 +23,8 @@ def create_app() -> FastAPI:
     @asynccontextmanager
     async def provide_state(_: FastAPI) -> AsyncIterator[dict[str, object]]:
         places = load_place_index()
+        # A full collection would otherwise pause requests to scan every imported module.
+        gc.freeze()
         async with open_resources(settings) as resources, run_live_hub(resources.redis) as hub:
             yield {"resources": resources, "places": places, "live_hub": hub}
 

@@ -1,7 +1,7 @@
 """Imports every model, so that `Base.metadata` describes the whole schema."""
 
 from app.auth.models import AuthSession, SignInCode
-from app.courses.models import Course, CourseTime
+from app.courses.models import Course, CourseTime, PendingAssignment
 from app.database import Base
 from app.riders.models import Block, Follow, User
 from app.runs.models import Run
@@ -16,6 +16,7 @@ __all__ = [
     "Course",
     "CourseTime",
     "Follow",
+    "PendingAssignment",
     "Run",
     "SignInCode",
     "Spot",

@@ -15,15 +15,12 @@ class PageQuery(Schema):
     limit: int = Field(default=50, ge=1, le=100)
 
     @property
-    def slice_end(self) -> int:
+    def row_count(self) -> int:
         """One row past the page is read, which shows whether another page exists."""
-        return self.offset + self.limit + 1
+        return self.limit + 1
 
-    def slice_statement(self, statement: AnySelect) -> AnySelect:
-        return statement.slice(self.offset, self.slice_end)
-
-    def get_next_offset(self, sliced_row_count: int) -> int | None:
-        return self.offset + self.limit if sliced_row_count > self.limit else None
+    def get_next_offset(self, fetched_row_count: int) -> int | None:
+        return self.offset + self.limit if fetched_row_count > self.limit else None
 
 
 PageParams = Annotated[PageQuery, Query()]
@@ -35,7 +32,10 @@ class Page(Schema, Generic[ItemT]):
     """The `offset` of the next page; null on the last page."""
 
     @classmethod
-    async def fetch_page(cls, db: AsyncSession, statement: AnySelect, query: PageQuery) -> Self:
+    async def fetch_page(
+        cls, db: AsyncSession, statement: AnySelect, query: PageQuery, **parameters: object
+    ) -> Self:
         """Read one page of an ordered statement whose columns are the fields of `ItemT`."""
-        rows = await fetch_rows(db, query.slice_statement(statement))
+        page_statement = statement.offset(query.offset).limit(query.row_count)
+        rows = await fetch_rows(db, page_statement, **parameters)
         return cls(items=rows[: query.limit], next_offset=query.get_next_offset(len(rows)))

@@ -3,8 +3,16 @@
 import unicodedata
 from typing import Annotated
 
-from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, StringConstraints
+from pydantic import (
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    SkipValidation,
+    StringConstraints,
+)
 from pydantic.alias_generators import to_camel
+from typing_extensions import TypedDict
 
 
 class Schema(BaseModel):
@@ -45,6 +53,15 @@ Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 
 
-class Coordinate(Schema):
+class Position(Schema):
     lat: Latitude
     lng: Longitude
+
+
+class Coordinate(TypedDict):
+    lat: float
+    lng: float
+
+
+# The server computed these itself, and a page of rows holds about 2,000 coordinates.
+Thumbnail = SkipValidation[list[Coordinate]]

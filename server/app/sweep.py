@@ -2,6 +2,7 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.auth.models import AuthSession, SignInCode
+from app.courses.models import PendingAssignment
 from app.resources import Resources
 from app.runs.models import Run
 from app.support.models import SupportMessage
@@ -16,10 +17,7 @@ async def sweep_pending_work(db: AsyncSession, resources: Resources) -> None:
     await db.execute(delete(SignInCode).where(SignInCode.expires_at < func.now()))
     await db.execute(delete(AuthSession).where(AuthSession.expires_at < func.now()))
     run_ids = await db.scalars(
-        select(Run.id)
-        .where(Run.needs_course_assignment)
-        .order_by(Run.uploaded_at)
-        .limit(BATCH_SIZE)
+        select(Run.id).join(PendingAssignment).order_by(Run.uploaded_at).limit(BATCH_SIZE)
     )
     message_ids = await db.scalars(
         select(SupportMessage.id)

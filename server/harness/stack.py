@@ -51,7 +51,6 @@ class Stack:
             [
                 *worker_command,
                 "--concurrency=2",
-                "--loglevel=info",
                 f"--schedule={self._directory}/beat",
             ]
         )
@@ -94,8 +93,7 @@ class Stack:
         return {path.stem for path in self.track_directory.rglob("*.json")}
 
     def wait_for_course_assignment(self, timeout_s: float = 60) -> None:
-        statement = "SELECT id FROM runs WHERE needs_course_assignment LIMIT 1"
-        wait_until(lambda: not self.execute_sql(statement), timeout_s)
+        wait_until(lambda: not self.execute_sql("TABLE pending_assignments"), timeout_s)
 
     def _start_service(self, command: Sequence[str], port: int | None = None) -> Service:
         service = Service(command, self._directory / f"{uuid4()}.log", self.environment, port)

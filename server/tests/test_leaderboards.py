@@ -110,3 +110,14 @@ def test_unknown_course_returns_404(rider):
     response = rider.get(f"/spots/{spot_id}/leaderboard?by=time&courseId={uuid4()}")
 
     assert get_error(response) == (404, "not_found")
+
+
+def test_course_of_another_spot_returns_404(stack, rider):
+    spot_id = rider.upload_run()["spotId"]
+    other_run = rider.upload_run(spotName="Second spot")
+    stack.wait_for_course_assignment()
+    course_id = get_spot(rider, other_run)["defaultCourseId"]
+
+    response = rider.get(f"/spots/{spot_id}/leaderboard?by=time&courseId={course_id}")
+
+    assert get_error(response) == (404, "not_found")

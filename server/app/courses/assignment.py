@@ -1,13 +1,14 @@
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import ColumnElement, and_, func, select, update
+from sqlalchemy import ColumnElement, and_, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped
 
 from app.courses.definition import build_course
 from app.courses.gates import GATE_HALF_WIDTH_M
-from app.courses.models import Course, CourseTime
+from app.courses.models import Course, CourseTime, PendingAssignment
+from app.courses.pending import mark_runs_pending
 from app.courses.timing import CourseTimer
 from app.geo.geometry import METRES_PER_DEGREE
 from app.live.events import ChangeEvent, publish_event
@@ -48,7 +49,7 @@ async def assign_courses(db: AsyncSession, resources: Resources, run_id: UUID) -
     has_pending_runs = False
     if new_course and all(course.length_m < new_course.length_m / 2 for course in ridden_courses):
         has_pending_runs = await add_course(db, new_course, run, track)
-    run.needs_course_assignment = False
+    await db.execute(delete(PendingAssignment).filter_by(run_id=run_id))
     await db.commit()
 
     await publish_event(resources.redis, ChangeEvent(spot_ids={run.spot_id}))
@@ -58,7 +59,7 @@ async def assign_courses(db: AsyncSession, resources: Resources, run_id: UUID) -
 
 async def lock_pending_run(db: AsyncSession, run_id: UUID) -> Run | None:
     """Lock the run's spot, so that concurrent first runs of a hill define one course."""
-    pending_run = select(Run).where(Run.id == run_id, Run.needs_course_assignment)
+    pending_run = select(Run).join(PendingAssignment).where(Run.id == run_id)
     spot_id = pending_run.with_only_columns(Run.spot_id).scalar_subquery()
     if await db.scalar(select(Spot.id).where(Spot.id == spot_id).with_for_update()) is None:
         return None
@@ -89,13 +90,8 @@ async def add_course(db: AsyncSession, course: Course, source_run: Run, track: T
     db.add(course)
     await db.flush()
     add_course_time(db, course, source_run, time_s)
-    pending_run_ids = await db.scalars(
-        update(Run)
-        .where(Course.id == course.id, RUN_CAN_REACH_GATES, ~Run.needs_course_assignment)
-        .values(needs_course_assignment=True)
-        .returning(Run.id)
-    )
-    return pending_run_ids.first() is not None
+    nearby_run_ids = select(Run.id).join(Course, RUN_CAN_REACH_GATES).where(Course.id == course.id)
+    return await mark_runs_pending(db, nearby_run_ids)
 
 
 def add_course_time(db: AsyncSession, course: Course, run: Run, time_s: float) -> None:

@@ -1,11 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import JSON, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from app.database import Base, Thumbnail, UuidPrimaryKey
+from app.database import Base, ThumbnailColumn, UuidPrimaryKey
 from app.runs.models import RunForeignKey
 from app.spots.models import Spot
 
@@ -25,9 +24,9 @@ class Course(Base):
     start_gate_lng: Mapped[float]
     finish_gate_lat: Mapped[float]
     finish_gate_lng: Mapped[float]
-    thumbnail: Mapped[Thumbnail]
+    thumbnail: Mapped[ThumbnailColumn]
     # Pairs of (lat, lng).
-    line: Mapped[list[list[float]]] = mapped_column(JSONB)
+    line: Mapped[list[list[float]]] = mapped_column(JSON)
 
 
 class CourseTime(Base):
@@ -59,3 +58,11 @@ class CourseTime(Base):
     owner_id: Mapped[UUID]
     sport: Mapped[str]
     started_at: Mapped[datetime]
+
+
+class PendingAssignment(Base):
+    """A run that is new, or whose spot's courses changed since the run was last assigned."""
+
+    __tablename__ = "pending_assignments"
+
+    run_id: Mapped[RunForeignKey] = mapped_column(primary_key=True)

@@ -21,10 +21,6 @@ class LeaderboardQuery(PageQuery):
     """Only the signed-in rider and the riders they follow."""
     best_per_rider: bool = False
 
-    @property
-    def is_course_ranking(self) -> bool:
-        return self.by is LeaderboardMetric.TIME and self.course_id is not None
-
 
 class LeaderboardEntry(Schema):
     rank: int

@@ -2,21 +2,36 @@
 
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, exists, func, select, union_all
+from sqlalchemy import (
+    BindParameter,
+    CompoundSelect,
+    Select,
+    Uuid,
+    bindparam,
+    exists,
+    func,
+    select,
+    union_all,
+)
 
 from app.riders.models import Block, Follow, User
 from app.runs.models import Run
 
+UserId = UUID | BindParameter[UUID]
 
-def select_followee_ids(user_id: UUID) -> Select[UUID]:
+# Stands for the signed-in rider in statements that are built once.
+VIEWER_ID = bindparam("viewer_id", type_=Uuid())
+
+
+def select_followee_ids(user_id: UserId) -> Select[UUID]:
     return select(Follow.followee_id).where(Follow.follower_id == user_id)
 
 
-def select_blocked_ids(user_id: UUID) -> Select[UUID]:
+def select_blocked_ids(user_id: UserId) -> Select[UUID]:
     return select(Block.blocked_id).where(Block.blocker_id == user_id)
 
 
-def select_hidden_user_ids(viewer_id: UUID) -> CompoundSelect[UUID]:
+def select_hidden_user_ids(viewer_id: UserId) -> CompoundSelect[UUID]:
     """Riders that the viewer blocked, and riders that blocked the viewer."""
     blocker_ids = select(Block.blocker_id).where(Block.blocked_id == viewer_id)
     return union_all(select_blocked_ids(viewer_id), blocker_ids)

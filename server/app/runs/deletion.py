@@ -4,6 +4,7 @@ from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.courses.models import Course, CourseTime
+from app.courses.pending import mark_runs_pending
 from app.database import AnySelect
 from app.errors import ForbiddenError, NotFoundError
 from app.live.events import ChangeEvent, build_run_event, publish_event
@@ -69,9 +70,7 @@ async def remove_runs_from_courses(db: AsyncSession, run_ids: AnySelect) -> None
     affected_run_ids = (
         select(CourseTime.run_id).join(Course).where(Course.source_run_id.in_(run_ids))
     )
-    await db.execute(
-        update(Run).where(Run.id.in_(affected_run_ids)).values(needs_course_assignment=True)
-    )
+    await mark_runs_pending(db, affected_run_ids)
     removed_times = (
         select(CourseTime.course_id, func.count().label("run_count"))
         .where(CourseTime.run_id.in_(run_ids))

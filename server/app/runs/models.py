@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from app.database import Base, CreationTime, Thumbnail, UuidPrimaryKey
+from app.database import Base, CreationTime, ThumbnailColumn, UuidPrimaryKey
 from app.riders.models import User
 from app.spots.models import Spot
 
@@ -41,11 +41,6 @@ class Run(Base):
             "started_at",
             postgresql_include=["id", "sport", "max_speed_mps", "moving_time_s"],
         ),
-        Index(
-            "ix_runs_pending_course_assignment",
-            "uploaded_at",
-            postgresql_where=text("needs_course_assignment"),
-        ),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -69,5 +64,4 @@ class Run(Base):
     min_lng: Mapped[float]
     max_lat: Mapped[float]
     max_lng: Mapped[float]
-    needs_course_assignment: Mapped[bool] = mapped_column(default=True)
-    thumbnail: Mapped[Thumbnail]
+    thumbnail: Mapped[ThumbnailColumn]

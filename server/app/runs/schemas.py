@@ -8,7 +8,7 @@ from app.geo.schemas import CountryFields
 from app.pagination import Page
 from app.riders.schemas import Rider
 from app.runs.sport import Sport
-from app.schemas import Coordinate, Name, Schema
+from app.schemas import Name, Schema, Thumbnail
 from app.spots.schemas import SpotSummary
 from app.tracks.schemas import RunSummary
 
@@ -41,7 +41,7 @@ class PublicRun(RunSummary, CountryFields):
     started_at: datetime
     utc_offset_minutes: int
     uploaded_at: datetime
-    thumbnail: list[Coordinate]
+    thumbnail: Thumbnail
 
     @computed_field  # type: ignore[prop-decorator]
     @property

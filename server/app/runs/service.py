@@ -2,22 +2,19 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.errors import NotFoundError
-from app.leaderboards.schemas import LeaderboardMetric
+from app.leaderboards.ranking import RankedValue
 from app.leaderboards.service import get_run_rank
 from app.pagination import PageQuery
-from app.riders.models import Follow, User
+from app.riders.models import User
 from app.riders.queries import select_hidden_user_ids, select_riders
 from app.runs.models import Run
-from app.runs.queries import select_public_runs
+from app.runs.queries import LATEST_UPLOAD_FIRST, select_feed, select_public_runs
 from app.runs.schemas import PublicRun, PublicRunPage, RunDetail, UploadPage
 from app.spots.service import get_spot
 from app.tracks.store import TrackStore
-
-LATEST_UPLOAD_FIRST = (Run.uploaded_at.desc(), Run.id.desc())
 
 
 async def get_visible_run(db: AsyncSession, viewer_id: UUID, run_id: UUID) -> PublicRun:
@@ -41,8 +38,8 @@ async def get_run_detail(db: AsyncSession, viewer_id: UUID, run_id: UUID) -> Run
         run=run,
         owner=owner,
         spot=await get_spot(db, run.spot_id),
-        speed_rank=await get_run_rank(db, viewer_id, run, LeaderboardMetric.SPEED),
-        time_rank=await get_run_rank(db, viewer_id, run, LeaderboardMetric.TIME),
+        speed_rank=await get_run_rank(db, viewer_id, run, RankedValue.TOP_SPEED),
+        time_rank=await get_run_rank(db, viewer_id, run, RankedValue.MOVING_TIME),
     )
 
 
@@ -57,22 +54,6 @@ async def list_uploads(db: AsyncSession, user_id: UUID, page: PageQuery) -> Uplo
 
 
 async def get_feed(db: AsyncSession, user_id: UUID, page: PageQuery) -> PublicRunPage:
-    # Merging each followee's latest runs from the index keeps the cost independent of how many
-    # runs they have in total.
-    latest_runs = (
-        select(Run.id, Run.uploaded_at)
-        .where(Run.owner_id == Follow.followee_id)
-        .order_by(*LATEST_UPLOAD_FIRST)
-        .limit(page.slice_end)
-        .correlate(Follow)
-        .lateral()
+    return await PublicRunPage.fetch_page(
+        db, select_feed(), page, viewer_id=user_id, run_count=page.offset + page.row_count
     )
-    run_ids = (
-        select(latest_runs.c.id)
-        .join_from(Follow, latest_runs, true())
-        .where(Follow.follower_id == user_id)
-        .order_by(latest_runs.c.uploaded_at.desc(), latest_runs.c.id.desc())
-        .limit(page.slice_end)
-    )
-    statement = select_public_runs().where(Run.id.in_(run_ids))
-    return await PublicRunPage.fetch_page(db, statement.order_by(*LATEST_UPLOAD_FIRST), page)

@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.courses.pending import mark_runs_pending
 from app.errors import DisplayNameRequiredError, UnauthorizedError
 from app.geo.places import PlaceIndex
 from app.live.events import build_run_event, publish_event
@@ -72,6 +73,7 @@ async def store_run(
         spot_name = metadata.spot_name or city.name or UNNAMED_SPOT_NAME
         await add_run_to_spot(db, run, spot_name, city.country_code)
         db.add(run)
+        await mark_runs_pending(db, select(Run.id).filter_by(id=run.id))
     await db.commit()
     return existing_run or run
 

@@ -6,7 +6,7 @@ from pydantic import StringConstraints, model_validator
 
 from app.geo.schemas import CountryFields
 from app.pagination import Page, PageQuery
-from app.schemas import Coordinate, Latitude, Longitude, Schema
+from app.schemas import Latitude, Longitude, Schema, Thumbnail
 
 CountryCode = Annotated[str, StringConstraints(pattern=r"^[A-Za-z]{2}$", to_upper=True)]
 
@@ -40,7 +40,7 @@ class SpotSummary(CountryFields):
     run_count: int
     best_time_s: float
     best_speed_mps: float
-    thumbnail: list[Coordinate]
+    thumbnail: Thumbnail
     """Simplified route of the spot's first run."""
 
 
@@ -58,7 +58,7 @@ class CourseSummary(Schema):
     length_m: float
     vertical_drop_m: float | None
     run_count: int
-    thumbnail: list[Coordinate]
+    thumbnail: Thumbnail
 
 
 class SpotDetail(SpotSummary):

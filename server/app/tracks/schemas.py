@@ -2,14 +2,14 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
-from app.schemas import Coordinate, Schema
+from app.schemas import Position, Schema
 
 MAX_POINT_COUNT = 30_000
 MAX_TIMESTAMP_MS = 253_370_764_800_000  # 9999-01-01
 MAX_ALTITUDE_M = 1e9  # Admits any sensor glitch, and keeps differences finite.
 
 
-class TrackPoint(Coordinate):
+class TrackPoint(Position):
     t: int = Field(ge=0, le=MAX_TIMESTAMP_MS)
     """Epoch milliseconds; strictly increasing."""
     speed_mps: Annotated[float, Field(ge=0)] | None

@@ -1,6 +1,7 @@
 import shapely
 
 from app.geo.geometry import FloatArray, LocalProjection
+from app.schemas import Coordinate
 
 MAX_THUMBNAIL_VERTEX_COUNT = 40
 # Five decimals are about 1 m, which is finer than a thumbnail's pixel.
@@ -14,7 +15,7 @@ def simplify_positions(positions: FloatArray, tolerance_m: float) -> FloatArray:
     return projection.unproject_points(shapely.get_coordinates(simplified_line))
 
 
-def create_thumbnail(positions: FloatArray) -> list[dict[str, float]]:
+def create_thumbnail(positions: FloatArray) -> list[Coordinate]:
     tolerance_m = 1.0
     while len(positions) > MAX_THUMBNAIL_VERTEX_COUNT:
         positions = simplify_positions(positions, tolerance_m)

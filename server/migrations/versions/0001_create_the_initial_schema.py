@@ -2,7 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
-from sqlalchemy.dialects import postgresql
+
 
 revision = "0001"
 down_revision = None
@@ -29,7 +29,7 @@ def upgrade() -> None:
         sa.Column("x_m", sa.Double(), nullable=False),
         sa.Column("y_m", sa.Double(), nullable=False),
         sa.Column("z_m", sa.Double(), nullable=False),
-        sa.Column("thumbnail", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("thumbnail", sa.JSON(), nullable=False),
         sa.Column("run_count", sa.Integer(), nullable=False),
         sa.Column("best_time_s", sa.Double(), nullable=False),
         sa.Column("best_speed_mps", sa.Double(), nullable=False),
@@ -143,8 +143,7 @@ def upgrade() -> None:
         sa.Column("min_lng", sa.Double(), nullable=False),
         sa.Column("max_lat", sa.Double(), nullable=False),
         sa.Column("max_lng", sa.Double(), nullable=False),
-        sa.Column("needs_course_assignment", sa.Boolean(), nullable=False),
-        sa.Column("thumbnail", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("thumbnail", sa.JSON(), nullable=False),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_runs_owner_id")),
         sa.ForeignKeyConstraint(["spot_id"], ["spots.id"], name=op.f("fk_runs_spot_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_runs")),
@@ -157,13 +156,6 @@ def upgrade() -> None:
         "runs",
         ["owner_id", "uploaded_at", "id"],
         unique=False,
-    )
-    op.create_index(
-        "ix_runs_pending_course_assignment",
-        "runs",
-        ["uploaded_at"],
-        unique=False,
-        postgresql_where=sa.text("needs_course_assignment"),
     )
     op.create_index(
         "ix_runs_rider_ranking",
@@ -242,8 +234,8 @@ def upgrade() -> None:
         sa.Column("start_gate_lng", sa.Double(), nullable=False),
         sa.Column("finish_gate_lat", sa.Double(), nullable=False),
         sa.Column("finish_gate_lng", sa.Double(), nullable=False),
-        sa.Column("thumbnail", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("line", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("thumbnail", sa.JSON(), nullable=False),
+        sa.Column("line", sa.JSON(), nullable=False),
         sa.ForeignKeyConstraint(
             ["source_run_id"],
             ["runs.id"],
@@ -255,6 +247,14 @@ def upgrade() -> None:
         sa.UniqueConstraint("source_run_id", name=op.f("uq_courses_source_run_id")),
     )
     op.create_index(op.f("ix_courses_spot_id"), "courses", ["spot_id"], unique=False)
+    op.create_table(
+        "pending_assignments",
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["run_id"], ["runs.id"], name=op.f("fk_pending_assignments_run_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("run_id", name=op.f("pk_pending_assignments")),
+    )
     op.create_table(
         "course_times",
         sa.Column("run_id", sa.Uuid(), nullable=False),
@@ -292,6 +292,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("course_times")
+    op.drop_table("pending_assignments")
     op.drop_table("courses")
     op.drop_table("support_messages")
     op.drop_table("runs")
