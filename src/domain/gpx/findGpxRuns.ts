@@ -35,6 +35,11 @@ function suggestSport(tracks: readonly GpxTrack[]): Sport | null {
   return SPORT_PATTERNS.find(([, pattern]) => pattern.test(types))?.[0] ?? null;
 }
 
+/** Route planners can give every point the time of the export. */
+function hasConstantTime({ points }: GpxTrack): boolean {
+  return points.length > 1 && points.every(({ t }) => t === points[0].t);
+}
+
 function describeDetectedRuns({ method, runs }: Detection, tracks: readonly GpxTrack[]): GpxRun[] {
   const tracksByTimestamp = new Map<number, GpxTrack>();
   for (const track of tracks) {
@@ -75,7 +80,9 @@ export function* findGpxRuns(text: string): IncrementalTask<GpxRuns> {
 
   const detection = yield* scaleProgress(detectRuns(mergeTracks(otherTracks)), PARSING_PROGRESS, 1);
   const runs = [...restoredRuns, ...describeDetectedRuns(detection, otherTracks)];
-  if (runs.length === 0) throw new GpxError({ code: 'noMovement' });
+  if (runs.length === 0) {
+    throw new GpxError({ code: tracks.every(hasConstantTime) ? 'noTimes' : 'noMovement' });
+  }
 
   return {
     runs: runs.sort((first, second) => first.points[0].t - second.points[0].t),

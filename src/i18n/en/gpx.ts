@@ -12,7 +12,7 @@ export const gpx = {
   found_one: 'Found {{count, number}} run',
   found_other: 'Found {{count, number}} runs',
   methods: {
-    descents: 'Each descent is a run. Lifts and climbs are left out.',
+    descents: 'One run per descent, without the lifts.',
     stops: 'This file has no elevation, so it’s split at each stop. Untick any lift rides.',
     wholeTrack: 'There’s no descent in this file, so here’s the whole track.',
     restored: 'This is a Dropline export. Runs come back exactly as they were.',
@@ -82,7 +82,7 @@ export const gpx = {
     },
     noMovement: {
       title: 'Not enough riding in this file',
-      message: 'Its track is too short for a run, or barely moves.',
+      message: 'Its track is too short, barely moves, or has points over a minute apart.',
     },
   },
   export: {

@@ -59,6 +59,12 @@ describe('findGpxRuns', () => {
     expect(() => findRuns(formatFile(fixes))).toThrow('too little movement');
   });
 
+  it('rejects a track whose points all have the same time as noTimes', () => {
+    const fixes = buildLiftServedDay(1).map((fix) => ({ ...fix, t: DAY_MS }));
+
+    expect(() => findRuns(formatFile(fixes))).toThrow('without times');
+  });
+
   it('names the only run of a track after the track, within the name limit', () => {
     const text = formatFile(buildLiftServedDay(1), `<name>${'🏂'.repeat(70)}</name>`);
 
