@@ -14,8 +14,12 @@ const ES_MODULE_PACKAGES = [
 
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
-  // Metro resolves density suffixes, and Jest does not.
-  moduleNameMapper: { '/assets/markers/(.+)\\.png$': '<rootDir>/assets/markers/$1@3x.png' },
+  // Metro resolves density suffixes and the `react-native` entry field, and Jest does not.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+      'react-native-gesture-handler/src/components/$1',
+    '/assets/markers/(.+)\\.png$': '<rootDir>/assets/markers/$1@3x.png',
+  },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,

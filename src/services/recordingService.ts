@@ -37,12 +37,8 @@ export interface RecordingService {
   /** Does nothing unless idle. Rejects, and is idle again, when location updates cannot start. */
   arm(options: ArmOptions): Promise<void>;
   handleFixes(fixes: readonly Fix[]): void;
-  /** Saves the unfinished run and disarms. */
+  /** Saves the unfinished run and disarms: "Finish", "End day" and "Resume review". */
   finish(): void;
-  /** `finish` for "Ride all day". */
-  endDay(): void;
-  /** `finish` for "Resume review". */
-  saveInterruptedRun(): void;
   /** Discards the unfinished run and disarms. The runs that a day has saved stay. */
   cancel(): void;
   /** Applies the time limits, retries a failed write and starts or stops location updates. */
@@ -134,8 +130,6 @@ export function createRecordingService(
     },
 
     finish: () => dispatchEvent({ type: 'finish' }),
-    endDay: () => dispatchEvent({ type: 'finish' }),
-    saveInterruptedRun: () => dispatchEvent({ type: 'finish' }),
     cancel: () => dispatchEvent({ type: 'cancel' }),
 
     async reconcile() {

@@ -55,7 +55,11 @@ export function RoutePlot({
   );
 
   return (
-    <View onLayout={handleLayout} style={[StyleSheet.absoluteFill, styles.plot]}>
+    <View
+      testID="route-plot"
+      onLayout={handleLayout}
+      style={[StyleSheet.absoluteFill, styles.plot]}
+    >
       {size && <Svg {...size}>{lines}</Svg>}
       {viewport &&
         markers.map((marker) => <PlotMarker key={marker.id} marker={marker} viewport={viewport} />)}

@@ -10,6 +10,7 @@ import { useIdleGpsSignal } from './gpsSignal';
 import { LocationBanner } from './LocationBanner';
 import { RideOptions } from './RideOptions';
 import { useArming } from './useArming';
+import { WriteFailureBanner } from './WriteFailureBanner';
 import { AppText } from '../../components/AppText';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { ModeControl } from '../../components/run/ModeControl';
@@ -38,6 +39,7 @@ function ArmForm({ initialMode }: { initialMode: RecordingMode }): ReactElement 
 
   return (
     <ScreenScrollView>
+      <WriteFailureBanner />
       {isBlocked && <LocationBanner problem={readiness} />}
       {readiness === 'ready' && <BatteryTip />}
       <ModeControl label={t('record.mode')} mode={mode} onChange={setMode} />

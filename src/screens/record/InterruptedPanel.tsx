@@ -32,10 +32,7 @@ export function InterruptedPanel(): ReactElement {
       <ScreenScrollView>
         <WriteFailureBanner />
         <StateCard icon="history" title={t('record.interrupted.title')} message={message}>
-          <Button
-            label={t('record.interrupted.review')}
-            onPress={() => recording.saveInterruptedRun()}
-          />
+          <Button label={t('record.interrupted.review')} onPress={() => recording.finish()} />
           <Button label={t('record.discard.confirm')} variant="link" onPress={cancelRecording} />
         </StateCard>
       </ScreenScrollView>

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { RunBadges } from '../../components/run/RunBadges';
 import { RunOverview } from '../../components/run/RunOverview';
+import { useCityLookup } from '../../hooks/useCityLookup';
 import { useRunDates } from '../../hooks/useRunDates';
 import type { RootScreenProps } from '../../navigation/routes';
 import { joinDetails } from '../../utils/joinDetails';
@@ -22,6 +23,7 @@ function RunDetail({ run, points, pins }: LoadedRun): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime } = useRunDates();
   const [editorStep, setEditorStep] = useState<RunEditorStep>('closed');
+  useCityLookup(run);
 
   return (
     <StackScreen

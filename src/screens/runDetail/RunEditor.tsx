@@ -9,6 +9,7 @@ import { TEXT_LIMITS } from '../../domain/limits';
 import { useDeleteRun } from '../../hooks/useDeleteRun';
 import { useChangeRuns } from '../../hooks/useRuns';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { useExportRun } from '../gpx/useExportRun';
 
 export type RunEditorStep = 'closed' | 'menu' | 'name' | 'spot' | 'sport';
 
@@ -24,6 +25,7 @@ export function RunEditor({ run, step, onStepChange }: RunEditorProps): ReactEle
   const navigation = useRootNavigation();
   const changeRuns = useChangeRuns();
   const deleteRun = useDeleteRun();
+  const exportRun = useExportRun();
   const closeEditor = (): void => onStepChange('closed');
 
   function saveName(name: string): void {
@@ -49,6 +51,11 @@ export function RunEditor({ run, step, onStepChange }: RunEditorProps): ReactEle
       icon: SPORT_ICONS[run.sport],
       label: t('runs.detail.changeSport'),
       onPress: () => onStepChange('sport'),
+    },
+    {
+      icon: 'file-export',
+      label: t('runs.detail.exportGpx'),
+      onPress: () => exportRun.mutate(run),
     },
     { icon: 'trash-alt', tone: 'negative', label: t('runs.detail.delete'), onPress: handleDelete },
   ];

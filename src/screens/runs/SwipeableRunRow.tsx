@@ -1,5 +1,6 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppText } from '../../components/AppText';
@@ -19,11 +20,14 @@ export const SwipeableRunRow = memo(function SwipeableRunRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const deleteRun = useDeleteRun();
+  const [isSwiped, setIsSwiped] = useState(false);
 
   return (
     <ReanimatedSwipeable
       overshootRight={false}
       childrenContainerStyle={styles.row}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableWillClose={() => setIsSwiped(false)}
       renderRightActions={(_progress, _translation, swipeable) => (
         <Touchable
           aria-label={t('runs.deleteNamed', { name: run.name })}
@@ -34,19 +38,22 @@ export const SwipeableRunRow = memo(function SwipeableRunRow({
           style={styles.action}
         >
           <Icon name="trash-alt" color="background" />
-          <AppText variant="secondaryStrong" color="background">
+          <AppText variant="secondaryStrong" color="background" aria-hidden>
             {t('common.delete')}
           </AppText>
         </Touchable>
       )}
     >
-      <LocalRunRow run={run} />
+      <View style={isSwiped && styles.inert}>
+        <LocalRunRow run={run} />
+      </View>
     </ReanimatedSwipeable>
   );
 });
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { backgroundColor: colors.surface },
+  inert: { pointerEvents: 'none' },
   action: {
     width: 88,
     alignItems: 'center',

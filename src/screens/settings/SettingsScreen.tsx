@@ -12,6 +12,8 @@ import { Wordmark } from '../../components/Wordmark';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme';
+import { AccountSettings } from '../account/AccountSettings';
+import { ExportAllRunsRow } from '../gpx/ExportAllRunsRow';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
@@ -20,9 +22,11 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
   return (
     <StackScreen title={t('settings.title')}>
       <ScreenScrollView>
+        <AccountSettings />
         <DisplaySettings />
         <RecordingSettings />
         <RowGroup title={t('settings.groups.support')}>
+          <ExportAllRunsRow />
           <Row
             icon="comment-dots"
             tone="positive"

@@ -35,7 +35,7 @@ describe('Ride all day', () => {
   });
 
   it('includes the unfinished descent when the day ends', () => {
-    harness.service.endDay();
+    harness.service.finish();
 
     expect(harness.getSnapshot().outcomes).toMatchObject([
       { type: 'dayEnded', runIds: ['run-1', 'run-2', 'run-3'] },
@@ -61,7 +61,7 @@ describe('Ride all day', () => {
   });
 
   it('starts the next day with no runs', async () => {
-    harness.service.endDay();
+    harness.service.finish();
 
     await harness.armRecorder({ autoRearm: true });
 

@@ -71,7 +71,7 @@ it('saves the interrupted run of a day and goes on when fixes return', async () 
 
   harness.restartProcess(300);
   harness.deliverFixes(FIXES.slice(330));
-  harness.service.endDay();
+  harness.service.finish();
 
   expect(harness.listSavedRuns()).toMatchObject([{ movingTimeS: 30 }, { movingTimeS: 270 }]);
 });
@@ -120,7 +120,7 @@ describe('run without a fix for over 2 minutes', () => {
     harness.restartProcess();
     harness.deliverFixes(FIXES.slice(151));
 
-    harness.service.saveInterruptedRun();
+    harness.service.finish();
 
     expect(harness.listSavedRuns()).toMatchObject([{ movingTimeS: 30 }]);
   });
