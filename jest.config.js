@@ -45,6 +45,8 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: ['<rootDir>/src/platform/'],
+      // React schedules its work with these, and stalls when a test ends with one pending.
+      fakeTimers: { doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] },
       setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpJest.ts'],
     },
     createAdapterProject('ios'),
