@@ -91,6 +91,7 @@ export async function runCommands(commands: ConcurrentlyCommandInput[]): Promise
   const { result } = concurrently(commands, {
     cwd: ROOT_DIRECTORY,
     killOthersOn: ['success', 'failure'],
+    successCondition: 'first',
     prefixColors: 'auto',
   });
   process.exit(await result.then(() => 0, () => 1));
