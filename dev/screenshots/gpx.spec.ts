@@ -1,9 +1,11 @@
 import { expect, test } from './fixtures';
 import type { AppDriver } from '../../e2e/support/appDriver';
 import { createMountainCourse } from '../simulator/mountainCourse';
+import { buildPhaseTrack } from '../simulator/phaseTrack';
 import { DEFAULT_START_TIMESTAMP_MS, simulateRide } from '../simulator/ride';
-import { buildLiftServedDay, formatSampleGpx, formatSampleTrack } from '../testing/gpxSamples';
+import { formatSampleGpx, formatSampleTrack } from '../testing/gpxSamples';
 
+const LONG_OPERATION = { timeout: 120_000 };
 const HOUR_MS = 3_600_000;
 const FILE_NAME = 'Demo day in Bormio, exported from a watch.gpx';
 const TRACKS = [
@@ -54,13 +56,37 @@ test('GPX import of a planned route', async ({ app, captureScreen }) => {
   await captureScreen('import-error');
 });
 
-test('GPX import of a long file', async ({ app, page, captureScreen }) => {
-  const text = formatSampleGpx(formatSampleTrack(buildLiftServedDay(350)));
-  const session = await page.context().newCDPSession(page);
+test('GPX import of a long file, and its export as several', async ({
+  app,
+  page,
+  captureScreen,
+}) => {
+  const fixes = buildPhaseTrack([{ speedKmh: 20, durationS: 125_000, climbRateMps: 0 }]);
+
+  // Long work continues from zero-delay timers. Delaying those keeps the progress bar on screen.
+  async function captureProgress(name: string) {
+    await expect(page.getByRole('progressbar').filter({ hasText: /\d\d%/ })).toBeVisible();
+    const delay = await page.evaluateHandle(() => {
+      const { setTimeout } = window;
+      Object.assign(window, {
+        setTimeout: (callback: () => void, delayMs: number) =>
+          setTimeout(callback, delayMs || 3000),
+      });
+      return { remove: () => void Object.assign(window, { setTimeout }) };
+    });
+    await captureScreen(name);
+    await delay.evaluate(({ remove }) => remove());
+  }
+
   await openImport(app);
-  await app.pickFile('Choose a file', 'season.gpx', text);
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  // Throttling keeps the progress bar on screen for the screenshot.
-  await session.send('Emulation.setCPUThrottlingRate', { rate: 8 });
-  await captureScreen('import-progress');
+  await app.pickFile('Choose a file', 'season.gpx', formatSampleGpx(formatSampleTrack(fixes)));
+  await captureProgress('import-progress');
+  await app.getControl('button', 'Import 12 runs').click(LONG_OPERATION);
+  await expect(app.getText('Imported 12 runs.')).toBeVisible(LONG_OPERATION);
+
+  await app.pressButton('Settings');
+  await app.pressButton(/^Export all runs/);
+  await captureProgress('export-progress');
+  await app.getControl('button', 'Share file 2 of 2').scrollIntoViewIfNeeded(LONG_OPERATION);
+  await captureScreen('export-parts');
 });

@@ -1,7 +1,6 @@
 import { useImperativeHandle, type ReactElement, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-/** Stands in for react-native-maps in Jest: each component is a view with the same props. */
 export const mapMethods = { fitToCoordinates: jest.fn(), takeSnapshot: jest.fn() };
 
 function MapView({ ref, ...props }: ViewProps & { ref: Ref<typeof mapMethods> }): ReactElement {
@@ -9,7 +8,8 @@ function MapView({ ref, ...props }: ViewProps & { ref: Ref<typeof mapMethods> })
   return <View testID="map" {...props} />;
 }
 
-export const mapLibrary = {
+/** A mock of react-native-maps: each component is a view with the same props. */
+export const mockMapLibrary = {
   __esModule: true,
   default: MapView,
   Marker: (props: ViewProps) => <View testID="marker" {...props} />,

@@ -4,7 +4,7 @@ import { MARKER_SIZES } from './markerSizes';
 import type { MarkerIcon } from './types';
 
 /** A square image that is anchored at its centre. `size` is its side in points. */
-export interface MarkerImage {
+interface MarkerImage {
   source: ImageRequireSource;
   size: number;
 }

@@ -1,7 +1,7 @@
 import { formatGpxDocument, formatGpxTrack } from './formatGpx';
 import type { GpxRun } from './gpxRun';
 
-export interface DocumentSplitter {
+interface DocumentSplitter {
   /** Returns the previous document when `run` does not fit in it and starts the next one. */
   addRun(run: GpxRun): string | null;
   /** Returns the current document; null when it has no runs. */

@@ -3,16 +3,13 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Image, Platform } from 'react-native';
 
 import { mockAppState } from '../../../../dev/testing/mockAppState';
-import { mapMethods } from '../../../../dev/testing/mockMapLibrary';
+import { mapMethods, mockMapLibrary } from '../../../../dev/testing/mockMapLibrary';
 import type { MapMarker, MapProps } from '../../../components/map/types';
 import { CapturableGoogleMap } from '../CapturableGoogleMap';
 import { GoogleMap } from '../GoogleMap';
 
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
-jest.mock(
-  'react-native-maps',
-  () => jest.requireActual('../../../../dev/testing/mockMapLibrary').mapLibrary,
-);
+jest.mock('react-native-maps', () => mockMapLibrary);
 
 const ROUTE = [
   { lat: 46.5, lng: 10.4 },

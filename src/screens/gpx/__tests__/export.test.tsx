@@ -4,7 +4,11 @@ import { openRunDetail, pressButton } from '../../../../dev/testing/interactions
 import { buildNewRun } from '../../../../dev/testing/newRuns';
 import { createTestApp, renderApp, type TestApp } from '../../../../dev/testing/renderApp';
 
-const THREE_HOURS_S = 10_800;
+// Two of these tests' runs fit in one file, and three do not.
+jest.mock('../../../domain/gpx/gpxRun', () => ({
+  ...jest.requireActual('../../../domain/gpx/gpxRun'),
+  MAX_GPX_SIZE_BYTES: 22_000,
+}));
 
 let app: TestApp;
 
@@ -12,13 +16,12 @@ beforeEach(async () => {
   app = await createTestApp();
 });
 
-function storeRuns(runCount: number, durationS = 60) {
+function storeRuns(runCount: number) {
   app.services.repositories.saveRuns(
     Array.from({ length: runCount }, (_, index) =>
       buildNewRun(`run-${index}`, {
         name: 'Forest line',
         startedAt: `2026-01-0${index + 1}T10:00Z`,
-        phases: [{ speedKmh: 36, durationS }],
       }),
     ),
   );
@@ -59,7 +62,7 @@ describe('GPX export', () => {
   });
 
   it('offers each file of an export that exceeds the import limit', async () => {
-    storeRuns(9, THREE_HOURS_S);
+    storeRuns(3);
     await exportFromSettings();
 
     await pressButton('Share file 2 of 2');
