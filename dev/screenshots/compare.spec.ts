@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { createRider, signIn } from '../../e2e/support/accounts';
 
 test.beforeEach(async ({ app }) => {
   await app.pressButton('Add demo runs');
@@ -20,4 +21,27 @@ test('Compare', async ({ app, captureScreen }) => {
   await app.pressButton(/very long name/);
   await expect(app.getText('Routes barely overlap.')).toBeVisible();
   await captureScreen('compare-no-overlap');
+});
+
+test('Compare with public runs', async ({ app, page, captureScreen }) => {
+  await app.selectOption('Friends');
+  await captureScreen('compare-picker-signed-out');
+  const rider = await createRider('Demo rider');
+  await signIn(app, rider.email);
+  await expect(app.getText('No runs from friends yet')).toBeVisible();
+  await captureScreen('compare-picker-no-friends');
+
+  await app.pressButton('Offline');
+  await app.selectOption('Spot');
+  await expect(app.getControl('button', 'Retry')).toBeVisible();
+  await captureScreen('compare-picker-offline');
+  await app.pressButton('Online');
+  const fastestRun = page.getByRole('button', { name: /^Demo [A-H] / }).first();
+  await expect(fastestRun).toBeVisible();
+  await captureScreen('compare-picker-spot');
+
+  await fastestRun.click();
+  await app.selectOption('Satellite');
+  await app.getControl('slider', 'Time gap along the run').click();
+  await captureScreen('compare-public-run');
 });

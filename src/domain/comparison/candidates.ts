@@ -1,4 +1,4 @@
-import { computePlanarDistanceM, type Vertex } from './route';
+import { computePlanarDistanceM, type Vertex } from './vertices';
 import { interpolateNumber, type PlanarPoint } from '../geo';
 
 export const MATCH_RADIUS_M = 25;

@@ -1,8 +1,9 @@
 import { cumsum, groups, pairs, range, sum } from 'd3-array';
 
 import { createInterpolator } from './interpolator';
-import { computePlanarDistanceM, type Route, type Vertex } from './route';
+import type { Route } from './route';
 import type { Turn } from './types';
+import { computePlanarDistanceM, type Vertex } from './vertices';
 import type { PlanarPoint } from '../geo';
 
 const SAMPLE_SPACING_M = 5;

@@ -2,7 +2,7 @@ import { bisector } from 'd3-array';
 import Flatbush from 'flatbush';
 
 import { MATCH_RADIUS_M } from './candidates';
-import type { Vertex } from './route';
+import type { Vertex } from './vertices';
 import type { PlanarPoint } from '../geo';
 
 /** Bounds the work per search on a route of many laps. It leaves room for 8 passes or more. */

@@ -1,8 +1,13 @@
 import { findCandidates, type Candidate } from './candidates';
 import { createEdgeIndex } from './edgeIndex';
 import { splitPath, type MatchPath } from './matchPath';
-import { advanceSearch, estimateOtherOdometerM, type PathSearch } from './pathSearch';
-import type { Vertex } from './route';
+import {
+  advanceSearch,
+  estimateOtherOdometerM,
+  MAX_OPEN_PATH_COUNT,
+  type PathSearch,
+} from './pathSearch';
+import type { Vertex } from './vertices';
 
 /** Beyond the distance that the base has covered, a path looks this much further ahead. */
 const LOOKAHEAD_M = 10;
@@ -53,7 +58,9 @@ export function matchVertices(
   for (let index = 0; index < baseVertices.length; index++) {
     const edgesAhead = listEdgesAhead(search.openPaths, baseVertices[index], otherVertices);
     let candidates = findCandidates(baseVertices, index, otherVertices, edgesAhead);
-    if (index % QUERY_INTERVAL === 0 || !candidates.some(isTracking)) {
+    const isQueryDue =
+      index % QUERY_INTERVAL === 0 && search.openPaths.length < MAX_OPEN_PATH_COUNT;
+    if (isQueryDue || !candidates.some(isTracking)) {
       const nearbyEdges = edgeIndex.findEdges(baseVertices[index], estimateOtherOdometerM(search));
       candidates = findCandidates(baseVertices, index, otherVertices, nearbyEdges);
     }

@@ -1,5 +1,6 @@
 import { matchVertices, type MatchRange } from './matchVertices';
-import type { Route, Vertex } from './route';
+import type { Route } from './route';
+import type { Vertex } from './vertices';
 
 /** How many times longer a range in the opposite direction must be to overrule a range. */
 const MIN_LENGTH_RATIO = 1.5;

@@ -6,7 +6,7 @@ import { continuePath, isJoinBetter, isPathOpen, joinPath, type MatchPath } from
 /** Between paths of similar score, prefers the one that has more of the other route left. */
 const USED_ROUTE_PENALTY_RATIO = 0.25;
 /** Bounds the work per base vertex on a route of many laps. */
-const MAX_OPEN_PATH_COUNT = 8;
+export const MAX_OPEN_PATH_COUNT = 8;
 
 /** The state of a Viterbi beam search after one base vertex. */
 export interface PathSearch {
@@ -58,6 +58,6 @@ export function advanceSearch(
     openPaths.sort((first, second) => computePriority(second) - computePriority(first));
     openPaths.length = MAX_OPEN_PATH_COUNT;
   }
-  openPaths.sort((first, second) => first.match.edge - second.match.edge);
+  if (openPaths.length > 1) openPaths.sort((first, second) => first.match.edge - second.match.edge);
   return { openPaths, bestPath };
 }

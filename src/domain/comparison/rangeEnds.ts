@@ -1,6 +1,7 @@
 import { MATCH_RADIUS_M } from './candidates';
 import type { MatchRange } from './matchVertices';
-import { computePlanarDistanceM, type Route, type Vertex } from './route';
+import type { Route } from './route';
+import { computePlanarDistanceM, type Vertex } from './vertices';
 
 /** Where one rider covers less than this share of the other's step, their roads fork. */
 const MIN_PROGRESS_RATIO = 0.75;

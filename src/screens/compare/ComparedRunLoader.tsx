@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { ComparedRun } from './comparedRun';
+import { useSession } from '../../hooks/useSession';
 import type { RunReference } from '../../navigation/routes';
+import { PublicRunLoader } from '../publicRun/PublicRunLoader';
 import { RunLoader } from '../runDetail/RunLoader';
 
 interface ComparedRunLoaderProps {
@@ -9,10 +11,19 @@ interface ComparedRunLoaderProps {
   children: (run: ComparedRun) => ReactElement;
 }
 
+/** Renders `children` once a local or public run is loaded, and a whole screen until then. */
 export function ComparedRunLoader({ reference, children }: ComparedRunLoaderProps): ReactElement {
-  return (
-    <RunLoader runId={reference.source === 'local' ? reference.runId : reference.remoteId}>
-      {({ run, points }) => children({ ...run, rider: null, points })}
+  const { account } = useSession();
+  return reference.source === 'local' ? (
+    <RunLoader runId={reference.runId}>
+      {({ run, points }) => children({ ...run, riderName: null, points })}
     </RunLoader>
+  ) : (
+    <PublicRunLoader remoteId={reference.remoteId}>
+      {({ run, points }) => {
+        const riderName = run.ownerUid === account?.uid ? null : run.ownerName;
+        return children({ ...run, id: run.remoteId, riderName, points });
+      }}
+    </PublicRunLoader>
   );
 }

@@ -74,6 +74,6 @@ export function ComparisonTable({ title, labels, rows }: ComparisonTableProps): 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  rowLabel: { flex: 1.25 },
-  cell: { flex: 1, letterSpacing: -0.4, fontVariant: ['tabular-nums'] },
+  rowLabel: { flex: 1.45 },
+  cell: { flex: 1, letterSpacing: -0.5, fontVariant: ['tabular-nums'] },
 });

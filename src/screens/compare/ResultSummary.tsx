@@ -20,14 +20,14 @@ interface ResultProps {
 function RunName({ run, color }: { run: ComparedRun; color: ColorName }): ReactElement {
   return (
     <AppText variant="secondaryStrong" color={color} numberOfLines={1} style={styles.runName}>
-      {joinDetails(run.rider?.name, run.name)}
+      {joinDetails(run.riderName, run.name)}
     </AppText>
   );
 }
 
 function Headline({ pair, comparison }: ResultProps): ReactElement {
   const { t } = useTranslation();
-  const { rider } = pair.base;
+  const { riderName } = pair.base;
   if (classifyTimeDifference(comparison.timeDifferenceS) === 'equal') {
     return (
       <AppText role="heading" variant="headline">
@@ -39,8 +39,8 @@ function Headline({ pair, comparison }: ResultProps): ReactElement {
   const difference = describeTimeDifference(comparison.timeDifferenceS);
   return (
     <AppText role="heading" variant="headline">
-      {rider
-        ? t('compare.result.riderSubject', { name: rider.name })
+      {riderName
+        ? t('compare.result.riderSubject', { name: riderName })
         : t('compare.result.ownSubject')}{' '}
       <AppText variant="headline" color={difference.tone}>
         {difference.text}
@@ -52,7 +52,10 @@ function Headline({ pair, comparison }: ResultProps): ReactElement {
 export function ResultSummary({ pair, comparison }: ResultProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const notes = [describeSharedPart(pair, comparison, units), describeDecisiveCorner(comparison)];
+  const notes = [
+    describeSharedPart(pair, comparison, units),
+    describeDecisiveCorner(comparison.timeDifferenceS, comparison.corners),
+  ];
   return (
     <View style={styles.summary}>
       <View style={styles.runNames}>

@@ -10,7 +10,7 @@ export interface ComparedRun
       'id' | 'remoteId' | 'name' | 'spotName' | 'startedAt' | 'utcOffsetMinutes' | 'thumbnail'
     > {
   /** Null for the rider's own runs. */
-  rider: { uid: string; name: string } | null;
+  riderName: string | null;
   points: readonly TrackPoint[];
 }
 

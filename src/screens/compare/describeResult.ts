@@ -3,7 +3,7 @@ import { greatest } from 'd3-array';
 import type { RunPair } from './comparedRun';
 import { formatGap } from './formatDifference';
 import { classifyTimeDifference } from '../../domain/comparison/sectors';
-import type { Comparison, PointMatch } from '../../domain/comparison/types';
+import type { Comparison, Corner, PointMatch } from '../../domain/comparison/types';
 import type { UnitSystem } from '../../domain/units';
 import { i18n } from '../../i18n';
 import { formatDistance } from '../../utils/formatMeasurement';
@@ -22,7 +22,10 @@ export function describeSharedPart(
 }
 
 /** Names the corner that contributed most to the result, if any did. */
-export function describeDecisiveCorner({ corners, timeDifferenceS }: Comparison): string | null {
+export function describeDecisiveCorner(
+  timeDifferenceS: number,
+  corners: readonly Pick<Corner, 'number' | 'timeDifferenceS'>[],
+): string | null {
   const outcome = classifyTimeDifference(timeDifferenceS);
   if (outcome === 'equal') return null;
 

@@ -7,10 +7,11 @@ import { simplifyRoute } from '../../domain/simplifyRoute';
 import type { ColorName, Theme } from '../../theme';
 
 const VERTICES_PER_ROUTE = 500;
-const BASE_LINE_WIDTH = 5;
-/** The other route is a hollow line with room for the base line, so both show where they coincide. */
-const OTHER_OUTER_WIDTH = 11;
-const OTHER_INNER_WIDTH = 8;
+const LINE_WIDTH = 5;
+const OUTLINE_OUTER_WIDTH = 11;
+const OUTLINE_INNER_WIDTH = 8;
+
+type Line = Omit<MapPolyline, 'id'>;
 
 export const SECTOR_COLORS: Record<Sector['outcome'], ColorName> = {
   faster: 'positive',
@@ -31,18 +32,23 @@ function mergeSectors(sectors: readonly Sector[]): Sector[] {
 }
 
 /** One line per segment of `part`, with its share of the vertices of a route of `pointCount`. */
-function createLines(
-  part: readonly TrackPoint[],
-  pointCount: number,
-  style: Pick<MapPolyline, 'color' | 'width'>,
-): Omit<MapPolyline, 'id'>[] {
+function createLines(part: readonly TrackPoint[], pointCount: number, color: string): Line[] {
   return splitSegments(part).map((segment) => ({
-    ...style,
+    color,
+    width: LINE_WIDTH,
     coordinates: simplifyRoute(
       segment,
       Math.ceil((VERTICES_PER_ROUTE * segment.length) / pointCount),
     ),
   }));
+}
+
+/** Hollow lines with room for another line inside, so that both show where they coincide. */
+function createOutlines(lines: readonly Line[], fillColor: string): Line[] {
+  return [
+    ...lines.map((line) => ({ ...line, width: OUTLINE_OUTER_WIDTH })),
+    ...lines.map((line) => ({ ...line, width: OUTLINE_INNER_WIDTH, color: fillColor })),
+  ];
 }
 
 /** The other route, and over it the base route in the colours of its sectors. */
@@ -52,23 +58,15 @@ export function createRoutePolylines(
   sectors: readonly Sector[],
   colors: Theme['colors'],
 ): MapPolyline[] {
-  const otherLines = createLines(otherPoints, otherPoints.length, {
-    color: colors.info,
-    width: OTHER_OUTER_WIDTH,
-  });
-  const hollowLines = otherLines.map((line) => ({
-    ...line,
-    color: colors.mapBackground,
-    width: OTHER_INNER_WIDTH,
-  }));
+  const otherLines = createLines(otherPoints, otherPoints.length, colors.info);
   const sectorLines = mergeSectors(sectors).flatMap((sector) =>
-    createLines(sliceTrack(basePoints, sector), basePoints.length, {
-      color: colors[SECTOR_COLORS[sector.outcome]],
-      width: BASE_LINE_WIDTH,
-    }),
+    createLines(
+      sliceTrack(basePoints, sector),
+      basePoints.length,
+      colors[SECTOR_COLORS[sector.outcome]],
+    ),
   );
-  return [...otherLines, ...hollowLines, ...sectorLines].map((line, index) => ({
-    ...line,
-    id: `route-${index}`,
-  }));
+  const hasSharedRoad = sectors.some((sector) => sector.outcome !== 'unmatched');
+  const lowerLines = hasSharedRoad ? createOutlines(otherLines, colors.mapBackground) : otherLines;
+  return [...lowerLines, ...sectorLines].map((line, index) => ({ ...line, id: `route-${index}` }));
 }

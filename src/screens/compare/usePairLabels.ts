@@ -7,7 +7,7 @@ import { useRunDates } from '../../hooks/useRunDates';
 export function usePairLabels({ base, other }: RunPair): PairLabels {
   const { t } = useTranslation();
   const { formatShortDate, formatTime } = useRunDates();
-  const formatRider = (run: ComparedRun): string => run.rider?.name ?? t('compare.you');
+  const formatRider = (run: ComparedRun): string => run.riderName ?? t('compare.you');
   const formatLabel =
     [formatRider, formatShortDate].find((format) => format(base) !== format(other)) ?? formatTime;
   return { base: formatLabel(base), other: formatLabel(other) };

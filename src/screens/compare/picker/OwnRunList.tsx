@@ -2,23 +2,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import type { RunListProps } from './comparedRun';
-import { Button } from '../../components/Button';
-import { CardListItem } from '../../components/Card';
-import { useScreenContentStyle } from '../../components/layout/Screen';
-import { LocalQueryState } from '../../components/LocalQueryState';
-import { RunBadges } from '../../components/run/RunBadges';
-import { RunRow } from '../../components/run/RunRow';
-import { SectionTitle } from '../../components/SectionTitle';
-import { StateCard } from '../../components/StateCard';
-import { useComparisonCandidates } from '../../hooks/useComparisonCandidates';
-import { useRunDates } from '../../hooks/useRunDates';
-import { useUnits } from '../../hooks/useSettings';
-import { useOpenTab } from '../../navigation/useRootNavigation';
-import { SPACING } from '../../theme';
-import { formatDistance } from '../../utils/formatMeasurement';
-import { formatDuration } from '../../utils/formatTime';
-import { joinDetails } from '../../utils/joinDetails';
+import { formatRunFigure } from './formatRunFigure';
+import { Button } from '../../../components/Button';
+import { CardListItem } from '../../../components/Card';
+import { useScreenContentStyle } from '../../../components/layout/Screen';
+import { LocalQueryState } from '../../../components/LocalQueryState';
+import { RunBadges } from '../../../components/run/RunBadges';
+import { RunRow } from '../../../components/run/RunRow';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { StateCard } from '../../../components/StateCard';
+import { useComparisonCandidates } from '../../../hooks/useComparisonCandidates';
+import { useRunDates } from '../../../hooks/useRunDates';
+import { useUnits } from '../../../hooks/useSettings';
+import { useOpenTab } from '../../../navigation/useRootNavigation';
+import { SPACING } from '../../../theme';
+import { joinDetails } from '../../../utils/joinDetails';
+import type { RunListProps } from '../comparedRun';
 
 function NoOwnRunsCard(): ReactElement {
   const { t } = useTranslation();
@@ -26,8 +25,8 @@ function NoOwnRunsCard(): ReactElement {
   return (
     <StateCard
       icon="route"
-      title={t('compare.picker.noOwnRuns')}
-      message={t('compare.picker.noOwnRunsMessage')}
+      title={t('compare.picker.own.empty')}
+      message={t('compare.picker.own.emptyMessage')}
     >
       <Button label={t('runs.recordRun')} onPress={() => openTab('Record')} />
     </StateCard>
@@ -56,7 +55,7 @@ export function OwnRunList({ base, onSelect }: RunListProps): ReactElement {
           <>
             {isFirst && (
               <SectionTitle
-                title={t(`compare.picker.${run.isSameHill ? 'sameHill' : 'otherHills'}`)}
+                title={t(`compare.picker.own.${run.isSameHill ? 'sameHill' : 'otherHills'}`)}
               />
             )}
             <CardListItem isFirst={isFirst} isLast={isLast} style={isLast && styles.lastOfSection}>
@@ -64,10 +63,7 @@ export function OwnRunList({ base, onSelect }: RunListProps): ReactElement {
                 thumbnail={run.thumbnail}
                 title={run.name}
                 details={joinDetails(formatDateTime(run), run.spotName)}
-                figure={{
-                  value: formatDuration(run.movingTimeS),
-                  unit: formatDistance(run.distanceM, units).text,
-                }}
+                figure={formatRunFigure(run, units)}
                 badges={<RunBadges run={run} />}
                 onPress={() => onSelect({ source: 'local', runId: run.id })}
               />
