@@ -81,7 +81,7 @@ test('Friends', async ({ app, captureScreen }) => {
   await captureScreen('report');
   await app.pressButton('Offline');
   await app.pressButton('Send report');
-  await expect(app.getText('Couldn’t send your report')).toBeVisible();
+  await expect(app.getText(/^Couldn’t send your report/)).toBeVisible();
   await captureScreen('report-offline');
 });
 
@@ -102,14 +102,17 @@ test('empty Spots and Friends', async ({ app, page, captureScreen }) => {
   await captureScreen('following-empty');
 });
 
-test('Spots and Friends with long content', async ({ app, captureScreen }) => {
+test('Spots and Friends with long content', async ({ app, page, captureScreen }) => {
   const spotName = 'Demo pass with a name that goes on for all sixty characters';
   const name = 'Demo run with a name that also goes on for sixty characters';
   const course = createMountainCourse({ start: { lat: 43.72, lng: 18.27 }, lengthM: 4000 });
   const rider = await createRider('Demo rider with a lengthy name');
   const friend = await createRider('Demo_friend_without_any_spaces');
   await rider.api.followRider(friend.uid);
-  await uploadRun(rider.api, { spotName, points: simulateTrackPoints(course, { pace: 0.4 }) });
+  const { run: ownRun } = await uploadRun(rider.api, {
+    spotName,
+    points: simulateTrackPoints(course, { pace: 0.4 }),
+  });
   for (let seed = 1; seed <= 55; seed += 1) {
     const points = simulateTrackPoints(course, { seed, pace: 1.6 });
     await uploadRun(friend.api, { name, spotName, points, sport: 'mountain_bike' });
@@ -132,18 +135,24 @@ test('Spots and Friends with long content', async ({ app, captureScreen }) => {
   await app.getText(spotName).click();
   await expect(app.getControl('group', 'Your best')).toBeVisible();
   await captureScreen('spot-long');
-  await app.pressButton(/^Rank 1 /);
+  await app.getControl('button', /^Rank 1 /).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(app.getText(/^Ride within your limits/)).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+  await expect(app.getControl('group', 'Your best')).toBeHidden();
+  await captureScreen('spot-long-end');
+  await app.pressButton(/^Rank 55 /);
   await app.getText(spotName).scrollIntoViewIfNeeded();
   await captureScreen('public-run-long');
-  await app.pressButton('Back');
 
   await friend.api.deleteAccount();
-  await rider.api.deleteRun((await rider.api.listUploads()).items[0].remoteId);
+  await rider.api.deleteRun(ownRun.remoteId);
+  await app.pressButton(`Unfollow ${friend.displayName}`);
+  await expect(app.getText('This run is no longer available')).toBeVisible();
+  await captureScreen('public-run-gone');
+  await app.pressButton('Done');
   await expect(app.getText('This spot is gone')).toBeVisible();
   await captureScreen('spot-gone');
-  await app.pressButton('Offline');
   await rider.api.deleteAccount();
-  await app.pressButton('Online');
-  await expect(app.getText('Sign in to see this spot')).toBeVisible();
-  await captureScreen('spot-signed-out');
 });

@@ -10,6 +10,10 @@ const SERVER_ERROR = {
   status: 500,
   json: { code: 'internal_error', message: 'Something went wrong on our side.', field: null },
 };
+const UNAUTHORIZED = {
+  status: 401,
+  json: { code: 'unauthorized', message: 'Sign in again.', field: null },
+};
 
 /** Each step starts on the loaded screen of the step before it. */
 const STEPS: Record<string, (app: AppDriver) => Promise<void>> = {
@@ -61,8 +65,16 @@ test('offline, error and loading states of Spots and Friends', async ({
     await expect(app.getControl('progressbar', 'Loading')).toBeHidden();
   }
 
-  await app.pressButton('Offline');
+  await page.route(API_PATTERN, (route) => route.fulfill(SERVER_ERROR));
   await app.pressButton('Back');
   await expect(app.getControl('button', 'Retry')).toBeVisible();
   await captureScreen('leaderboard-refresh-failed');
+
+  await page.route(API_PATTERN, (route) => route.fulfill(UNAUTHORIZED));
+  await app.pressButton(/^Rank 2 /);
+  await expect(app.getText('Sign in to see this run')).toBeVisible();
+  await expect(app.getText(/^You’ve been signed out/)).toBeHidden();
+  await captureScreen('public-run-signed-out');
+  await app.pressButton('Back');
+  await captureScreen('spot-signed-out');
 });

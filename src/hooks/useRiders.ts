@@ -26,7 +26,7 @@ export function useRiderSearch(text: string): PagedQuery<Rider> {
   );
 }
 
-export type FollowAction = 'follow' | 'unfollow';
+type FollowAction = 'follow' | 'unfollow';
 
 /** Stays pending until the queries on screen show the change. A failure is shown in a toast. */
 export function useFollowMutation(rider: Rider): UseMutationResult<void, Error, FollowAction> {
@@ -58,6 +58,7 @@ export function useBlockRider(): (rider: Rider) => Promise<boolean> {
     });
     if (actionId === null) return false;
 
+    showToast(t('friends.block.pending', { name }));
     try {
       await api.blockRider(uid);
     } catch (error) {

@@ -37,6 +37,7 @@ export const friends = {
     message:
       'You won’t see each other’s runs, and you’ll stop following each other. You can unblock them in Settings.',
     confirm: 'Block',
+    pending: 'Blocking {{name}}…',
     done: '{{name}} is blocked.',
     failed: 'Couldn’t block {{name}}. {{reason}}',
   },
@@ -57,7 +58,7 @@ export const friends = {
     detailsTooLong: 'Use at most {{max, number}} characters.',
     send: 'Send report',
     done: 'Report sent. Thank you.',
-    failed: 'Couldn’t send your report',
+    failed: 'Couldn’t send your report. {{reason}}',
     discard: {
       title: 'Discard this report?',
       message: 'What you wrote hasn’t been sent.',

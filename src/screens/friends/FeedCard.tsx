@@ -47,7 +47,7 @@ export const FeedCard = memo(function FeedCard({ run }: { run: PublicRun }): Rea
       </View>
       <View style={styles.line}>
         <View style={styles.summary}>
-          <AppText variant="header" numberOfLines={2}>
+          <AppText variant="button" numberOfLines={2}>
             {run.name}
           </AppText>
           <Figure

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FeedCard } from './FeedCard';
+import { FriendsSignInGate } from './FriendsSignInGate';
 import { RiderList } from './RiderList';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -9,7 +10,6 @@ import { TabScreen } from '../../components/layout/TabScreen';
 import { Toolbar } from '../../components/layout/Toolbar';
 import { RemoteList } from '../../components/RemoteList';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { SignInGate } from '../../components/SignInGate';
 import { StateCard } from '../../components/StateCard';
 import { useFeed } from '../../hooks/useFeed';
 import { useFollowedRiders } from '../../hooks/useRiders';
@@ -39,11 +39,7 @@ export function FriendsScreen(): ReactElement {
         )
       }
     >
-      <SignInGate
-        icon="user-friends"
-        title={t('friends.signedOut.title')}
-        message={t('friends.signedOut.message')}
-      >
+      <FriendsSignInGate>
         <Toolbar>
           <SegmentedControl
             label={t('friends.sections.label')}
@@ -53,7 +49,7 @@ export function FriendsScreen(): ReactElement {
           />
         </Toolbar>
         {section === 'feed' ? <Feed /> : <FollowedRiders />}
-      </SignInGate>
+      </FriendsSignInGate>
     </TabScreen>
   );
 }

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import { FriendsSignInGate } from './FriendsSignInGate';
 import { RiderList } from './RiderList';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { Toolbar } from '../../components/layout/Toolbar';
-import { SignInGate } from '../../components/SignInGate';
 import { StateCard } from '../../components/StateCard';
 import { TextField } from '../../components/TextField';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -24,11 +24,7 @@ export function RiderSearchScreen(): ReactElement {
 
   return (
     <StackScreen title={t('friends.search.title')}>
-      <SignInGate
-        icon="user-friends"
-        title={t('friends.signedOut.title')}
-        message={t('friends.signedOut.message')}
-      >
+      <FriendsSignInGate>
         <Toolbar>
           <TextField
             label={t('friends.search.label')}
@@ -56,7 +52,7 @@ export function RiderSearchScreen(): ReactElement {
             <SearchResults text={searchText} />
           )}
         </KeyboardAvoidingView>
-      </SignInGate>
+      </FriendsSignInGate>
     </StackScreen>
   );
 }

@@ -73,7 +73,6 @@ function PublicRunView({
         pins={pins}
         badges={
           <Badge
-            size="large"
             tone="info"
             icon={SPORT_ICONS[run.sport]}
             label={t(`common.sports.${run.sport}`)}

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { ReasonPicker } from './ReasonPicker';
 import { describeError } from '../../api/describeError';
 import type { ReportReason, ReportRequest } from '../../api/types';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormScrollView } from '../../components/layout/FormScrollView';
 import { StackScreen } from '../../components/layout/StackScreen';
@@ -28,13 +27,14 @@ export function ReportScreen({ route, navigation }: RootScreenProps<'Report'>): 
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [details, setDetails] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const { mutate, error, isPending, isSuccess } = useMutation({
+  const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: (report: ReportRequest) => api.sendReport(report),
     onSuccess: () => showToast(t('friends.report.done'), 'positive'),
+    onError: (error) =>
+      showToast(t('friends.report.failed', { reason: describeError(error) }), 'negative'),
   });
   const trimmedDetails = details.trim();
   const areDetailsValid = isWithinLimit(details, DETAILS_LIMIT);
-  const signInAction = { label: t('account.signIn'), onPress: () => navigation.navigate('SignIn') };
 
   usePreventRemove(trimmedDetails !== '' && !isSuccess, async ({ data }) => {
     const actionId = await showDialog({
@@ -80,16 +80,11 @@ export function ReportScreen({ route, navigation }: RootScreenProps<'Report'>): 
             areDetailsValid ? null : t('friends.report.detailsTooLong', { max: DETAILS_LIMIT.max })
           }
         />
-        {error && (
-          <Banner
-            icon="exclamation-triangle"
-            tone="negative"
-            title={t('friends.report.failed')}
-            message={describeError(error)}
-            actions={status === 'signedOut' ? [signInAction] : undefined}
-          />
+        {status === 'signedOut' ? (
+          <Button label={t('account.signIn')} onPress={() => navigation.navigate('SignIn')} />
+        ) : (
+          <Button label={t('friends.report.send')} isLoading={isPending} onPress={submitReport} />
         )}
-        <Button label={t('friends.report.send')} isLoading={isPending} onPress={submitReport} />
       </FormScrollView>
     </StackScreen>
   );

@@ -9,8 +9,12 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconChip } from '../../components/IconChip';
 import { RemoteList } from '../../components/RemoteList';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { createStylesHook, SCREEN_MARGIN, SPACING } from '../../theme';
+
+/** On a narrower screen, the rider's name needs the space. */
+const MIN_WIDTH_WITH_AVATARS = 375;
 
 function SafetyNote(): ReactElement {
   const { t } = useTranslation();
@@ -42,8 +46,8 @@ export function LeaderboardList({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [size, handleLayout] = useLayoutSize();
   const [lastVisibleRank, setLastVisibleRank] = useState(Infinity);
-  // FlatList throws when this callback changes.
   const handleViewableItemsChange = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<LeaderboardEntry>[] }) =>
       setLastVisibleRank(viewableItems.at(-1)?.item.rank ?? Infinity),
@@ -53,13 +57,21 @@ export function LeaderboardList({
   const recordValue = query.data?.firstPage.recordValue ?? 0;
   const ownEntry = query.data?.firstPage.ownEntry;
   const lastLoadedRank = query.data?.items.at(-1)?.rank ?? 0;
+  const hasAvatar = size === null || size.width >= MIN_WIDTH_WITH_AVATARS;
 
   function renderEntry(entry: LeaderboardEntry): ReactElement {
-    return <LeaderboardRow entry={entry} metric={metric} recordValue={recordValue} />;
+    return (
+      <LeaderboardRow
+        entry={entry}
+        metric={metric}
+        recordValue={recordValue}
+        hasAvatar={hasAvatar}
+      />
+    );
   }
 
   return (
-    <>
+    <View onLayout={handleLayout} style={styles.container}>
       <RemoteList
         query={query}
         getKey={(entry) => entry.run.remoteId}
@@ -77,11 +89,12 @@ export function LeaderboardList({
           {renderEntry(ownEntry)}
         </Card>
       )}
-    </>
+    </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  container: { flex: 1 },
   safetyNote: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.xs },
   safetyText: { flex: 1 },
   pinnedEntry: {

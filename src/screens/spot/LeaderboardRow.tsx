@@ -31,10 +31,12 @@ function Rank({ rank }: { rank: number }): ReactElement {
 
 interface LeaderboardRowProps extends Ranking {
   entry: LeaderboardEntry;
+  hasAvatar: boolean;
 }
 
 export const LeaderboardRow = memo(function LeaderboardRow({
   entry,
+  hasAvatar,
   ...ranking
 }: LeaderboardRowProps): ReactElement {
   const { t } = useTranslation();
@@ -65,30 +67,37 @@ export const LeaderboardRow = memo(function LeaderboardRow({
       <View style={styles.rank}>
         <Rank rank={rank} />
       </View>
-      <Avatar name={run.ownerName} />
-      <View style={styles.rider}>
-        <View style={styles.nameLine}>
-          <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
-            {run.ownerName}
-          </AppText>
-          {isOwn && <Badge label={t('spots.leaderboard.you')} />}
-        </View>
-        <AppText variant="secondary" color="textMuted" numberOfLines={2}>
-          {details}
-        </AppText>
-      </View>
-      <View style={styles.result}>
-        <View style={styles.measurement}>
-          <AppText variant="figure">{value}</AppText>
-          {unit && (
-            <AppText variant="captionStrong" color="textMuted">
-              {unit}
+      {hasAvatar && <Avatar name={run.ownerName} />}
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <View style={styles.rider}>
+            <AppText variant="bodyStrong" numberOfLines={1} style={styles.shrinkingText}>
+              {run.ownerName}
             </AppText>
-          )}
+            {isOwn && <Badge label={t('spots.leaderboard.you')} />}
+          </View>
+          <View style={styles.measurement}>
+            <AppText variant="figure">{value}</AppText>
+            {unit && (
+              <AppText variant="captionStrong" color="textMuted">
+                {unit}
+              </AppText>
+            )}
+          </View>
         </View>
-        <AppText variant="secondary" color="textMuted">
-          {gap}
-        </AppText>
+        <View style={styles.line}>
+          <AppText
+            variant="secondary"
+            color="textMuted"
+            numberOfLines={1}
+            style={styles.shrinkingText}
+          >
+            {details}
+          </AppText>
+          <AppText variant="secondary" color="textMuted">
+            {gap}
+          </AppText>
+        </View>
       </View>
     </Touchable>
   );
@@ -98,9 +107,14 @@ const useStyles = createStylesHook(({ tints }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: SPACING.md },
   ownRow: { backgroundColor: tints.accent },
   rank: { minWidth: 26, alignItems: 'center' },
-  rider: { flex: 1, gap: 2 },
-  nameLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flexShrink: 1 },
-  result: { alignItems: 'flex-end' },
+  lines: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+  rider: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  shrinkingText: { flexShrink: 1 },
   measurement: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
 }));

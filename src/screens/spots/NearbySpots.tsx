@@ -67,7 +67,8 @@ function NearbySpotList({
         )
       }
       banner={
-        problem && (
+        problem &&
+        query.data && (
           <PositionBanner
             title={
               kind === 'world'

@@ -44,7 +44,7 @@ it('opens the Compare picker', async () => {
 
   await pressButton('Compare');
 
-  expect(await screen.findByRole('heading', { name: /^Compare/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Pick a run to compare' })).toBeOnTheScreen();
 });
 
 it('links to the spot of the run', async () => {

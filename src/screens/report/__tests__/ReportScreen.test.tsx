@@ -85,7 +85,18 @@ it('shows a failure and keeps the details', async () => {
 
   await pressButton('Send report');
 
-  expect(await screen.findByText('Couldn’t send your report')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Couldn’t send your report/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Recorded in a car.')).toBeOnTheScreen();
+});
+
+it('offers sign-in and keeps the details when the session has expired', async () => {
+  const { server, uids } = await renderRunReport();
+  server.revokeTokens(uids.me);
+  await fillReport('Recorded in a car.');
+
+  await pressButton('Send report');
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Recorded in a car.')).toBeOnTheScreen();
 });
 
