@@ -1,5 +1,6 @@
-import type { Page } from '@playwright/test';
 import { EventEmitter, once } from 'node:events';
+
+import type { Page } from '@playwright/test';
 
 import { API_URL } from '../../e2e/support/environment';
 

@@ -19,13 +19,24 @@ interface TestAppOptions {
   signedInAs?: string;
 }
 
+function createTestServices(platform: FakePlatform, server: FakeServer): Services {
+  const services = createServices(platform, server.createApi);
+  // Unmounting starts the cache's garbage-collection timers, which would keep Jest from exiting.
+  const defaults = services.queryClient.getDefaultOptions();
+  services.queryClient.setDefaultOptions({
+    queries: { ...defaults.queries, gcTime: Infinity },
+    mutations: { ...defaults.mutations, gcTime: Infinity },
+  });
+  return services;
+}
+
 /** A fresh install on fakes, with fake timers that start at `DEFAULT_START_TIMESTAMP_MS`. */
 export async function createTestApp({ signedInAs }: TestAppOptions = {}): Promise<TestApp> {
   const database = await createSqliteDatabase();
   jest.useFakeTimers({ now: DEFAULT_START_TIMESTAMP_MS });
   const platform = createFakePlatform(database);
   const server = createFakeServer(platform.network);
-  const app = { database, platform, server, services: createServices(platform, server.createApi) };
+  const app = { database, platform, server, services: createTestServices(platform, server) };
   if (signedInAs !== undefined) await signInAs(app, server.addRider(signedInAs));
   return app;
 }
@@ -38,7 +49,7 @@ export async function signInAs({ server, services }: TestApp, uid: string): Prom
 /** The same install after the process was killed: only its storage and the server remain. */
 export function relaunchTestApp(app: TestApp): TestApp {
   jest.clearAllTimers();
-  return { ...app, services: createServices(app.platform, app.server.createApi) };
+  return { ...app, services: createTestServices(app.platform, app.server) };
 }
 
 /** Renders the whole app and waits for its tabs. */

@@ -28,27 +28,40 @@ function isNetworkFailure(error: unknown): boolean {
   return error instanceof TypeError || String(error).includes('fetch failed');
 }
 
+function rethrowRequestError(error: unknown): never {
+  throw isNetworkFailure(error) ? new ApiError('unreachable', 'The request failed.') : error;
+}
+
+/** Aborting is not enough: on Android, reading a body that was cut off never settles. */
+function runWithTimeout<Result>(task: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+  const controller = new AbortController();
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      reject(new ApiError('timeout', `No response within ${REQUEST_TIMEOUT_MS} ms.`));
+      controller.abort();
+    }, REQUEST_TIMEOUT_MS);
+    task(controller.signal)
+      .finally(() => clearTimeout(timer))
+      .then(resolve, reject);
+  });
+}
+
 /** Returns a function that runs one operation within the timeout, and unwraps its response. */
 export function createRequestSender(apiUrl: string, transport: Transport): RequestSender {
-  return async <Data>(operation: Operation<Data>, token?: string) => {
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-    const client = createClient<paths>({
+  function createRequestClient(signal: AbortSignal, token?: string): Client<paths> {
+    return createClient<paths>({
       baseUrl: apiUrl,
       headers: token === undefined ? {} : { Authorization: `Bearer ${token}` },
-      signal: controller.signal,
+      signal,
       Request: TransportRequest,
       fetch: (request) => transport.fetch(request.url, (request as TransportRequest).init),
     });
+  }
 
-    const { data, error, response } = await operation(client)
-      .catch((cause: unknown) => {
-        if (controller.signal.aborted) {
-          throw new ApiError('timeout', `No response within ${REQUEST_TIMEOUT_MS} ms.`);
-        }
-        throw isNetworkFailure(cause) ? new ApiError('unreachable', 'The request failed.') : cause;
-      })
-      .finally(() => clearTimeout(timer));
+  return async <Data>(operation: Operation<Data>, token?: string) => {
+    const { data, error, response } = await runWithTimeout((signal) =>
+      operation(createRequestClient(signal, token)).catch(rethrowRequestError),
+    );
 
     if (response.ok) return data as Data;
     // A proxy's error page has no error code.

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useChangeRuns } from './useRuns';
 import { useServices } from './useServices';
-import { describeError } from '../api/describeError';
 import type { Run } from '../domain/run';
+import { removeUploadWithToasts } from '../services/upload/uploadToasts';
 import { showDialog } from '../store/dialogStore';
-import { showToast } from '../store/toastStore';
 
 type UploadState = 'local' | 'queued' | 'ownUpload' | 'otherUpload';
 
@@ -38,25 +37,14 @@ export function useDeleteRun(): (run: Run) => Promise<boolean> {
     });
   }
 
-  async function deleteUpload(remoteId: string): Promise<boolean> {
-    showToast(t('upload.remove.pending'));
-    try {
-      await uploads.removeUpload(remoteId);
-      showToast(t('upload.deleteRun.done'), 'positive');
-      return true;
-    } catch (error) {
-      showToast(t('upload.deleteRun.failed', { reason: describeError(error) }), 'negative');
-      return false;
-    }
-  }
-
   return async (run) => {
     // Read before the dialog: the cancellation must also undo an upload that completes behind it.
     const queuedUpload = repositories.uploadQueue.getEntry(run.id);
     const scope = await confirmDeletion(run);
     if (scope === null) return false;
-    if (scope === 'runAndUpload' && run.remoteId !== null && !(await deleteUpload(run.remoteId))) {
-      return false;
+    if (scope === 'runAndUpload' && run.remoteId !== null) {
+      const isRemoved = await removeUploadWithToasts(uploads, run.remoteId, 'deleteRun');
+      if (!isRemoved) return false;
     }
     return changeRuns((runs) => {
       if (queuedUpload) uploads.cancelUpload(queuedUpload);

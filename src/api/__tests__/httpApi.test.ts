@@ -97,5 +97,18 @@ describe('failures', () => {
     await jest.advanceTimersByTimeAsync(1);
 
     expect(handleError).toHaveBeenCalledWith(expect.objectContaining({ code: 'timeout' }));
+    expect(transport.fetch.mock.lastCall[1].signal.aborted).toBe(true);
+  });
+
+  it('times out when the body never completes', async () => {
+    jest.useFakeTimers();
+    const response = new Response('{}');
+    jest.spyOn(response, 'text').mockReturnValue(new Promise(() => undefined));
+    transport.fetch.mockResolvedValue(response);
+    const errorCode = api.getFeed().catch((error) => error.code);
+
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(await errorCode).toBe('timeout');
   });
 });

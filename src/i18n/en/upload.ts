@@ -10,7 +10,8 @@ export const upload = {
   queued: 'Queued, will upload when online.',
   queueUploaded_one: 'Your queued run is now public.',
   queueUploaded_other: '{{count, number}} queued runs are now public.',
-  failed: 'Couldn’t upload “{{name}}”. {{reason}}',
+  stillQueued: 'Not uploaded. It stays queued.',
+  refused: 'Couldn’t upload “{{name}}”. {{reason}}',
   queue: {
     uploading: { title: 'Uploading…', message: 'You can leave this screen.' },
     waiting: { title: 'Waiting to upload', message: 'This run is next in line.' },

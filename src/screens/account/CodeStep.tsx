@@ -87,18 +87,19 @@ export function CodeStep({
         onPress={() => submitCode(code)}
       />
       <View style={styles.links}>
-        <Button
-          label={
-            resendDelayS > 0
-              ? t('account.code.resendCountdown', { time: formatDuration(resendDelayS) })
-              : t('account.code.resend')
-          }
-          variant="link"
-          size="compact"
-          isDisabled={resendDelayS > 0}
-          isLoading={resend.isPending}
-          onPress={() => resend.mutate()}
-        />
+        {resendDelayS > 0 ? (
+          <AppText variant="secondary" color="textMuted" style={styles.countdown}>
+            {t('account.code.resendCountdown', { time: formatDuration(resendDelayS) })}
+          </AppText>
+        ) : (
+          <Button
+            label={t('account.code.resend')}
+            variant="link"
+            size="compact"
+            isLoading={resend.isPending}
+            onPress={() => resend.mutate()}
+          />
+        )}
         <Button
           label={t('account.code.changeEmail')}
           variant="link"
@@ -113,5 +114,11 @@ export function CodeStep({
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.sm },
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+  },
+  countdown: { paddingHorizontal: SPACING.lg, fontVariant: ['tabular-nums'] },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
@@ -19,22 +19,10 @@ export function SignInIllustration({ icon }: { icon: IconName }): ReactElement {
         <Svg width="100%" height="100%" viewBox="0 0 220 84" fill="none" strokeLinejoin="round">
           <Path d={ROUTE_PATH} stroke={tints.accent} strokeWidth={11} />
           <Path d={ROUTE_PATH} stroke={colors.accentFill} strokeWidth={4} />
-          <Circle
-            cx={12}
-            cy={12}
-            r={7}
-            fill={colors.positive}
-            stroke={colors.switchThumb}
-            strokeWidth={2.5}
-          />
-          <Circle
-            cx={208}
-            cy={72}
-            r={7}
-            fill={colors.negative}
-            stroke={colors.switchThumb}
-            strokeWidth={2.5}
-          />
+          <G stroke={colors.switchThumb} strokeWidth={2.5}>
+            <Circle cx={12} cy={12} r={7} fill={colors.positive} />
+            <Circle cx={208} cy={72} r={7} fill={colors.negative} />
+          </G>
         </Svg>
       </View>
     </Card>
