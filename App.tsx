@@ -1,11 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { ReactElement } from 'react';
 
+import { AppShell } from './src/components/AppShell';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { DialogHost } from './src/components/overlays/DialogHost';
 import { ToastHost } from './src/components/overlays/ToastHost';
@@ -13,38 +9,40 @@ import { ThemeProvider } from './src/components/ThemeProvider';
 import { useAppLifecycle } from './src/hooks/useAppLifecycle';
 import { ServicesContext } from './src/hooks/useServices';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import type { CrashReporter } from './src/services/platformServices';
 import type { Services } from './src/services/services';
-import { FONT_ASSETS } from './src/theme/fontAssets';
 
-void SplashScreen.preventAutoHideAsync();
-
-export function App({ services }: { services: Services }): ReactElement | null {
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const isReady = areFontsLoaded || fontError !== null;
-
+export function App({ services }: { services: Services }): ReactElement {
   useAppLifecycle(services);
-  useEffect(() => {
-    if (isReady) SplashScreen.hide();
-  }, [isReady]);
-
-  if (!isReady) return null;
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <SafeAreaProvider>
-          <ServicesContext value={services}>
-            <QueryClientProvider client={services.queryClient}>
-              <ThemeProvider>
-                <ErrorBoundary crashReporter={services.crashReporter}>
-                  <RootNavigator />
-                  <DialogHost />
-                  <ToastHost />
-                </ErrorBoundary>
-              </ThemeProvider>
-            </QueryClientProvider>
-          </ServicesContext>
-        </SafeAreaProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <AppShell>
+      <ServicesContext value={services}>
+        <QueryClientProvider client={services.queryClient}>
+          <ThemeProvider>
+            <RootNavigator />
+            <DialogHost />
+            <ToastHost />
+          </ThemeProvider>
+        </QueryClientProvider>
+      </ServicesContext>
+    </AppShell>
+  );
+}
+
+interface AppLauncherProps {
+  /** Throws when the database cannot be opened or migrated. Retry calls it again. */
+  getServices: () => Services;
+  crashReporter: CrashReporter;
+}
+
+function AppWithServices({ getServices }: Pick<AppLauncherProps, 'getServices'>): ReactElement {
+  return <App services={getServices()} />;
+}
+
+export function AppLauncher({ getServices, crashReporter }: AppLauncherProps): ReactElement {
+  return (
+    <ErrorBoundary crashReporter={crashReporter}>
+      <AppWithServices getServices={getServices} />
+    </ErrorBoundary>
   );
 }

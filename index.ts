@@ -1,8 +1,8 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
-import { App } from './App';
-import { startCrashReporter } from './src/platform/crashReporter';
+import { AppLauncher } from './App';
+import { crashReporter, startCrashReporter } from './src/platform/crashReporter';
 import { createPlatformServices } from './src/platform/createPlatformServices';
 import { defineLocationTask } from './src/platform/location/locationTask';
 import { createServices, type Services } from './src/services/services';
@@ -20,4 +20,4 @@ function getServices(): Services {
 
 defineLocationTask((fixes) => getServices().recording.handleFixes(fixes));
 startCrashReporter();
-registerRootComponent(() => createElement(App, { services: getServices() }));
+registerRootComponent(() => createElement(AppLauncher, { getServices, crashReporter }));

@@ -1,5 +1,6 @@
 import { Component, type ReactNode } from 'react';
 
+import { AppShell } from './AppShell';
 import { Screen } from './layout/Screen';
 import { ScreenScrollView } from './layout/ScreenScrollView';
 import { ErrorCard } from './StateCard';
@@ -15,6 +16,7 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
+/** Sits above the services, so that it also catches a database that fails to open at launch. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   override state: ErrorBoundaryState = { hasError: false };
 
@@ -29,15 +31,17 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
-      <Screen>
-        <ScreenScrollView>
-          <ErrorCard
-            title={i18n.t('common.crashTitle')}
-            message={i18n.t('common.crashMessage')}
-            onRetry={() => this.setState({ hasError: false })}
-          />
-        </ScreenScrollView>
-      </Screen>
+      <AppShell>
+        <Screen>
+          <ScreenScrollView>
+            <ErrorCard
+              title={i18n.t('common.crashTitle')}
+              message={i18n.t('common.crashMessage')}
+              onRetry={() => this.setState({ hasError: false })}
+            />
+          </ScreenScrollView>
+        </Screen>
+      </AppShell>
     );
   }
 }

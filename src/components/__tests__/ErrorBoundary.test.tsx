@@ -1,25 +1,35 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { ErrorBoundary } from '../ErrorBoundary';
+import { AppLauncher } from '../../../App';
+import { pressButton } from '../../../dev/testing/interactions';
+import { createTestApp } from '../../../dev/testing/renderApp';
 
-const RENDER_ERROR = new Error('Render failed');
+const LAUNCH_ERROR = new Error('unable to open database file');
 
-function FailingComponent(): never {
-  throw RENDER_ERROR;
+async function renderFailingLaunch() {
+  jest.spyOn(console, 'error').mockImplementation();
+  const { platform, services } = await createTestApp();
+  const getServices = jest.fn((): typeof services => {
+    throw LAUNCH_ERROR;
+  });
+  render(<AppLauncher getServices={getServices} crashReporter={platform.crashReporter} />);
+  await screen.findByText('Something went wrong');
+  return { platform, services, getServices };
 }
 
 describe('ErrorBoundary', () => {
-  it('reports a render error and offers Retry', async () => {
-    const crashReporter = { reportError: jest.fn() };
-    jest.spyOn(console, 'error').mockImplementation();
+  it('reports an error from getServices', async () => {
+    const { platform } = await renderFailingLaunch();
 
-    render(
-      <ErrorBoundary crashReporter={crashReporter}>
-        <FailingComponent />
-      </ErrorBoundary>,
-    );
+    expect(platform.getEvents('error')).toEqual([{ type: 'error', error: LAUNCH_ERROR }]);
+  });
 
-    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-    expect(crashReporter.reportError).toHaveBeenCalledWith(RENDER_ERROR);
+  it('launches the app on Retry once getServices succeeds', async () => {
+    const { services, getServices } = await renderFailingLaunch();
+    getServices.mockReturnValue(services);
+
+    await pressButton('Retry');
+
+    expect(await screen.findByRole('button', { name: 'Arm' })).toBeOnTheScreen();
   });
 });

@@ -13,7 +13,8 @@ export const common = {
   readFailed: 'Dropline couldn’t read its storage on this phone.',
   writeFailed: 'Couldn’t save that change. Check your phone’s free storage.',
   crashTitle: 'Something went wrong',
-  crashMessage: 'Your saved runs are safe, and a recording carries on.',
+  crashMessage:
+    'Your saved runs stay on this phone. If it happens again, free some storage and update Dropline.',
   lengthLimit: 'Use {{min}} to {{max}} characters.',
   runCount_one: '{{count, number}} run',
   runCount_other: '{{count, number}} runs',
