@@ -29,6 +29,7 @@ export default defineConfig<PreviewOptions & ScreenshotOptions>({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e' },
+    { name: 'benchmark', testDir: 'benchmarks' },
     ...SCREENSHOT_VARIANTS.map((variant) => ({
       name: `screenshots-${variant.name}`,
       testDir: 'dev/screenshots',

@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { chooseFile } from './browserPlatform';
+import { storeDatabaseFile } from './persistentDatabase';
 import type { Preview } from './preview';
 import { SystemOutput } from './SystemOutput';
 import { invalidateLocalRuns } from '../../src/services/queryClient';
@@ -9,6 +11,13 @@ import { createDemoRuns } from '../demoRuns';
 import { ChoiceGroup, ControlButton, ControlGroup, PanelText } from '../playback/controls';
 
 const TEN_MINUTES_MS = 10 * 60 * 1000;
+
+async function loadDatabase(): Promise<void> {
+  const file = await chooseFile();
+  if (!file) return;
+  await storeDatabaseFile(new Uint8Array(await file.arrayBuffer()));
+  window.location.reload();
+}
 
 export function PreviewControls({
   database,
@@ -65,6 +74,7 @@ export function PreviewControls({
       <ControlGroup title="Data">
         <ControlButton label="Load a recording" onPress={loadRecording} />
         <ControlButton label="Add demo runs" isDisabled={isStorageFull} onPress={addDemoRuns} />
+        <ControlButton label="Load a database" onPress={loadDatabase} />
         {loadError !== null && <PanelText>{loadError}</PanelText>}
       </ControlGroup>
       <ControlGroup title="Kill the app">

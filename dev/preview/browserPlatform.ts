@@ -11,17 +11,19 @@ const browserStorage: KeyValueStore = {
   removeItem: async (key) => localStorage.removeItem(key),
 };
 
-function pickFile(): Promise<PickedFile | null> {
+export function chooseFile(): Promise<File | null> {
   return new Promise((resolve) => {
     const input = document.createElement('input');
     input.type = 'file';
     input.oncancel = () => resolve(null);
-    input.onchange = () => {
-      const file = input.files?.[0];
-      resolve(file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null);
-    };
+    input.onchange = () => resolve(input.files?.[0] ?? null);
     input.click();
   });
+}
+
+async function pickFile(): Promise<PickedFile | null> {
+  const file = await chooseFile();
+  return file && { name: file.name, sizeBytes: file.size, readText: () => file.text() };
 }
 
 /** The fakes, with the browser's storage, file chooser and canvas where they make one usable. */

@@ -9,10 +9,15 @@ export interface PersistentDatabase extends FakeSqlDatabase {
   saveBytes(): Promise<void>;
 }
 
+/** Stores the database file that the next launch opens. */
+export function storeDatabaseFile(bytes: Uint8Array): Promise<void> {
+  return set(STORAGE_KEY, bytes);
+}
+
 /** An in-memory SQLite database that is copied to IndexedDB after each burst of writes. */
 export async function openPersistentDatabase(): Promise<PersistentDatabase> {
   const database = await createSqliteDatabase(await get<Uint8Array>(STORAGE_KEY));
-  const saveBytes = (): Promise<void> => set(STORAGE_KEY, database.exportBytes());
+  const saveBytes = (): Promise<void> => storeDatabaseFile(database.exportBytes());
   let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
   return {
