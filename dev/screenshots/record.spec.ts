@@ -13,8 +13,6 @@ test('idle and permission states', async ({ app, captureScreen }) => {
   }
 
   await app.pressButton('Always');
-  await captureScreen('record-battery-tip');
-  await app.pressButton('Got it');
   await captureScreen('record-idle');
   await app.pressButton(/^Sport/);
   await captureScreen('record-sport-picker');
@@ -22,6 +20,7 @@ test('idle and permission states', async ({ app, captureScreen }) => {
 
 test('waiting states', async ({ app, captureScreen }) => {
   await app.armRecorder();
+  await captureScreen('record-battery-tip');
   await app.pressButton('Got it');
   await captureScreen('record-waiting');
   await app.pressButton('Weak');

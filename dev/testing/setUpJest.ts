@@ -16,7 +16,3 @@ jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet
 beforeEach(() => {
   AppState.currentState = 'active';
 });
-
-afterEach(() => {
-  jest.useRealTimers();
-});

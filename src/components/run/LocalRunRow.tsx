@@ -9,11 +9,21 @@ import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { formatDistance, formatSpeed } from '../../utils/formatMeasurement';
 import { joinDetails } from '../../utils/joinDetails';
 
+interface LocalRunRowProps {
+  run: StoredRun;
+  ignoresPress?: boolean;
+}
+
 /** A row for one of the rider's own runs, which opens Run Detail. */
-export function LocalRunRow({ run }: { run: StoredRun }): ReactElement {
+export function LocalRunRow({ run, ignoresPress = false }: LocalRunRowProps): ReactElement {
   const navigation = useRootNavigation();
   const units = useUnits();
   const { formatTime } = useRunDates();
+
+  function openRunDetail(): void {
+    if (!ignoresPress) navigation.push('RunDetail', { runId: run.id });
+  }
+
   return (
     <RunRow
       thumbnail={run.thumbnail}
@@ -25,7 +35,7 @@ export function LocalRunRow({ run }: { run: StoredRun }): ReactElement {
       )}
       figure={formatSpeed(run.maxSpeedMps, units)}
       badges={<RunBadges run={run} />}
-      onPress={() => navigation.push('RunDetail', { runId: run.id })}
+      onPress={openRunDetail}
     />
   );
 }

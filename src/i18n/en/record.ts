@@ -33,12 +33,11 @@ export const record = {
     title: 'Ready. Start riding.',
     startSpeed: 'Starts at',
     hint: 'Lock your phone and pocket it.',
-    skippingClimb: 'Skipping a climb. Your next descent is recorded.',
+    skippingClimb: 'Skipping a climb. Still armed.',
   },
   pausedHint: 'Ride on to resume',
   rider: 'Your position',
-  writeFailed:
-    'Couldn’t save your latest points. Free some storage: Dropline keeps trying, and earlier points are safe.',
+  writeFailed: 'Couldn’t save your latest points. Free some storage. Earlier points are safe.',
   discard: {
     title: 'Discard this run?',
     message: 'Its route and times are deleted. This can’t be undone.',

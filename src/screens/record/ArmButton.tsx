@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useDialDiameter } from './useDialDiameter';
 import { AccentGradient } from '../../components/AccentGradient';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
@@ -10,15 +9,15 @@ import { Touchable } from '../../components/Touchable';
 import { createStylesHook, RADIUS } from '../../theme';
 
 interface ArmButtonProps {
+  diameter: number;
   isBlocked: boolean;
   isBusy: boolean;
   onPress: () => void;
 }
 
-export function ArmButton({ isBlocked, isBusy, onPress }: ArmButtonProps): ReactElement {
+export function ArmButton({ diameter, isBlocked, isBusy, onPress }: ArmButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const diameter = useDialDiameter();
   const haloWidth = { padding: Math.round(diameter * 0.06) };
   const labelSize = { fontSize: diameter * 0.155, lineHeight: diameter * 0.2 };
   const color = isBlocked ? 'textMuted' : 'onAccentFill';

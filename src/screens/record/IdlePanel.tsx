@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ArmButton } from './ArmButton';
-import { BatteryTip } from './BatteryTip';
 import { BrandHeader } from './BrandHeader';
+import { DialFrame } from './DialFrame';
 import { GpsBadge } from './GpsBadge';
 import { useIdleGpsSignal } from './gpsSignal';
 import { LocationBanner } from './LocationBanner';
@@ -41,13 +41,21 @@ function ArmForm({ initialMode }: { initialMode: RecordingMode }): ReactElement 
     <ScreenScrollView>
       <WriteFailureBanner />
       {isBlocked && <LocationBanner problem={readiness} />}
-      {readiness === 'ready' && <BatteryTip />}
       <ModeControl label={t('record.mode')} mode={mode} onChange={setMode} />
       <AppText variant="secondary" color="textMuted" align="center">
         {t(`record.modeHints.${autoRearm && mode === 'auto' ? 'allDay' : mode}`)}
       </AppText>
       <View style={styles.stage}>
-        <ArmButton isBlocked={isBlocked} isBusy={isArming} onPress={() => armRecorder(mode)} />
+        <DialFrame>
+          {(diameter) => (
+            <ArmButton
+              diameter={diameter}
+              isBlocked={isBlocked}
+              isBusy={isArming}
+              onPress={() => armRecorder(mode)}
+            />
+          )}
+        </DialFrame>
         <GpsBadge signal={isBlocked ? { quality: 'off' } : signal} />
       </View>
       <RideOptions mode={mode} />

@@ -104,6 +104,6 @@ const styles = StyleSheet.create({
     width: VIEW_WIDTH,
     height: VIEW_HEIGHT,
     alignItems: 'center',
-    paddingTop: 64,
+    paddingTop: 58,
   },
 });

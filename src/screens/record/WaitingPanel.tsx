@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { BatteryTip } from './BatteryTip';
 import { DayProgressCard } from './DayProgressCard';
+import { DialFrame } from './DialFrame';
 import { useRecordingGpsSignal } from './gpsSignal';
 import { RecordingControls } from './RecordingControls';
 import { StatusHeader } from './StatusHeader';
@@ -31,7 +32,7 @@ export function WaitingPanel(): ReactElement {
           <BatteryTip />
         )}
         <View style={styles.stage}>
-          <WaitingRing />
+          <DialFrame>{(diameter) => <WaitingRing diameter={diameter} />}</DialFrame>
           <AppText role="heading" variant="title" align="center" style={styles.title}>
             {t('record.waiting.title')}
           </AppText>

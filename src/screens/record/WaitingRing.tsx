@@ -9,7 +9,6 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useDialDiameter } from './useDialDiameter';
 import { AppText } from '../../components/AppText';
 import { useRecording } from '../../hooks/useRecording';
 import { useUnits } from '../../hooks/useSettings';
@@ -17,13 +16,13 @@ import { createStylesHook, RADIUS } from '../../theme';
 import { formatThresholdSpeed } from '../../utils/formatMeasurement';
 
 const PULSE_DURATION_MS = 1800;
-const RING_SCALE = 0.74;
+const RING_SCALE = 0.78;
+const COMPACT_DIAMETER = 200;
 
-export function WaitingRing(): ReactElement {
+export function WaitingRing({ diameter }: { diameter: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const units = useUnits();
-  const diameter = useDialDiameter();
   const startSpeedKmh = useRecording((snapshot) => snapshot.thresholds?.startSpeedKmh ?? 0);
   const startSpeed = formatThresholdSpeed(startSpeedKmh, units);
 
@@ -46,7 +45,9 @@ export function WaitingRing(): ReactElement {
         <AppText variant="label" color="textMuted">
           {t('record.waiting.startSpeed')}
         </AppText>
-        <AppText variant="headlineFigure">{startSpeed.value}</AppText>
+        <AppText variant={diameter < COMPACT_DIAMETER ? 'largeFigure' : 'headlineFigure'}>
+          {startSpeed.value}
+        </AppText>
         <AppText variant="secondaryStrong" color="textMuted">
           {startSpeed.unit}
         </AppText>

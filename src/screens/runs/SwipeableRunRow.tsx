@@ -1,6 +1,5 @@
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { AppText } from '../../components/AppText';
@@ -44,16 +43,13 @@ export const SwipeableRunRow = memo(function SwipeableRunRow({
         </Touchable>
       )}
     >
-      <View style={isSwiped && styles.inert}>
-        <LocalRunRow run={run} />
-      </View>
+      <LocalRunRow run={run} ignoresPress={isSwiped} />
     </ReanimatedSwipeable>
   );
 });
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { backgroundColor: colors.surface },
-  inert: { pointerEvents: 'none' },
   action: {
     width: 88,
     alignItems: 'center',

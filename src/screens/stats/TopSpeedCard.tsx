@@ -50,7 +50,7 @@ export function TopSpeedCard({ run }: { run: Run | null }): ReactElement {
         {run && (
           <RouteThumbnail
             coordinates={run.thumbnail}
-            size={112}
+            size={96}
             color="onAccentFill"
             hasBackground={false}
           />
