@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import { createLocalProjection } from '../geo';
 import type { TrackPoint } from '../run';
 import { alignRange, type AlignedRange } from './alignRange';
@@ -39,6 +41,10 @@ function swapRuns({ base, other, ranges }: Alignment): Alignment {
   };
 }
 
+function computeTieBreaker(points: Points): number {
+  return sum(points, ({ lat, lng }) => lat + lng);
+}
+
 /**
  * Finds where two runs share a road, and when each rider passed each position on it. The run with
  * more points is always matched to the line of the run with fewer, so that swapping the base gives
@@ -50,7 +56,9 @@ export function alignRuns(basePoints: Points, otherPoints: Points): Alignment {
       `A run is empty: basePoints has ${basePoints.length} points, otherPoints ${otherPoints.length}`,
     );
   }
-  const order = basePoints.length - otherPoints.length || basePoints[0].lat - otherPoints[0].lat;
+  const order =
+    basePoints.length - otherPoints.length ||
+    computeTieBreaker(basePoints) - computeTieBreaker(otherPoints);
   return order >= 0
     ? alignBaseToOther(basePoints, otherPoints)
     : swapRuns(alignBaseToOther(otherPoints, basePoints));

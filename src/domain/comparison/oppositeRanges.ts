@@ -9,7 +9,7 @@ function reverseVertices(vertices: readonly Vertex[]): Vertex[] {
   return vertices.map((vertex) => ({ ...vertex, odometerM: -vertex.odometerM })).reverse();
 }
 
-export function computeRangeLengthM(range: MatchRange): number {
+function computeRangeLengthM(range: MatchRange): number {
   return range[range.length - 1].baseVertex.odometerM - range[0].baseVertex.odometerM;
 }
 

@@ -1,14 +1,16 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { RunPair } from './comparedRun';
+import {
+  createCornerMarkers,
+  createRiderMarkers,
+  removeOverlappingMarkers,
+} from './comparisonMarkers';
 import { createRoutePolylines } from './routePolylines';
 import { SelectedCornerChip } from './SelectedCornerChip';
 import { MapPanel } from '../../components/map/MapPanel';
-import type { MapMarker } from '../../components/map/types';
-import { interpolatePoint, sliceTrack } from '../../domain/comparison/trackSlice';
+import { sliceTrack } from '../../domain/comparison/trackSlice';
 import type { Comparison, Corner, PointMatch } from '../../domain/comparison/types';
-import { i18n } from '../../i18n';
 import { useTheme } from '../../theme';
 
 interface ComparisonMapProps {
@@ -19,23 +21,6 @@ interface ComparisonMapProps {
   onSelectCorner: (corner: Corner | null) => void;
 }
 
-function createRiderMarkers({ base, other }: RunPair, cursor: PointMatch): MapMarker[] {
-  return [
-    {
-      id: 'other-rider',
-      icon: 'otherRider',
-      coordinate: interpolatePoint(other.points, cursor.otherRaceTimestampMs),
-      accessibilityLabel: i18n.t('compare.gap.marker', { name: other.name }),
-    },
-    {
-      id: 'base-rider',
-      icon: 'rider',
-      coordinate: interpolatePoint(base.points, cursor.baseTimestampMs),
-      accessibilityLabel: i18n.t('compare.gap.marker', { name: base.name }),
-    },
-  ];
-}
-
 export function ComparisonMap({
   pair,
   comparison,
@@ -43,7 +28,6 @@ export function ComparisonMap({
   selectedCorner,
   onSelectCorner,
 }: ComparisonMapProps): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const { points } = pair.base;
   const polylines = useMemo(
@@ -57,24 +41,17 @@ export function ComparisonMap({
         : polylines.flatMap((line) => line.coordinates),
     [points, polylines, selectedCorner],
   );
-  const cornerMarkers = useMemo(
-    () =>
-      comparison.corners.map((corner): MapMarker => ({
-        id: `corner-${corner.number}`,
-        icon: { cornerNumber: corner.number },
-        coordinate: interpolatePoint(points, corner.apexTimestampMs),
-        accessibilityLabel: t('compare.corner.name', { number: corner.number }),
-        onPress: () => onSelectCorner(corner),
-      })),
-    [comparison, points, onSelectCorner, t],
+  const cornerMarkers = useMemo(() => {
+    const allMarkers = createCornerMarkers(points, comparison.corners, onSelectCorner);
+    return selectedCorner ? allMarkers : removeOverlappingMarkers(allMarkers, points);
+  }, [comparison, points, selectedCorner, onSelectCorner]);
+  // The native map is remounted when its list of ids changes anywhere but at the end.
+  const markers = [...cornerMarkers, ...(cursor ? createRiderMarkers(pair, cursor) : [])].map(
+    (marker, index) => ({ ...marker, id: `marker-${index}` }),
   );
 
   return (
-    <MapPanel
-      polylines={polylines}
-      markers={cursor ? [...cornerMarkers, ...createRiderMarkers(pair, cursor)] : cornerMarkers}
-      focusCoordinates={focusCoordinates}
-    >
+    <MapPanel polylines={polylines} markers={markers} focusCoordinates={focusCoordinates}>
       {selectedCorner && (
         <SelectedCornerChip corner={selectedCorner} onClose={() => onSelectCorner(null)} />
       )}

@@ -18,9 +18,10 @@ interface CellProps {
   text: string;
   color?: ColorName;
   isHeader?: boolean;
+  isWide?: boolean;
 }
 
-function Cell({ text, color, isHeader = false }: CellProps): ReactElement {
+function Cell({ text, color, isHeader = false, isWide = false }: CellProps): ReactElement {
   return (
     <AppText
       variant={isHeader ? 'label' : 'bodyStrong'}
@@ -28,7 +29,7 @@ function Cell({ text, color, isHeader = false }: CellProps): ReactElement {
       align="right"
       numberOfLines={1}
       adjustsFontSizeToFit={!isHeader}
-      style={styles.cell}
+      style={[isWide ? styles.wideCell : styles.cell, isHeader ? styles.header : styles.value]}
     >
       {text}
     </AppText>
@@ -45,7 +46,7 @@ export function ComparisonTable({ title, labels, rows }: ComparisonTableProps): 
         </AppText>
         <Cell isHeader text={labels.base} color="accent" />
         <Cell isHeader text={labels.other} color="info" />
-        <Cell isHeader text={t('compare.table.difference')} color="textMuted" />
+        <Cell isHeader isWide text={t('compare.table.difference')} color="textMuted" />
       </View>
       {rows.map((row) => (
         <View
@@ -64,7 +65,7 @@ export function ComparisonTable({ title, labels, rows }: ComparisonTableProps): 
           </AppText>
           <Cell text={row.base} />
           <Cell text={row.other} />
-          <Cell text={row.difference.text} color={row.difference.tone} />
+          <Cell isWide text={row.difference.text} color={row.difference.tone} />
         </View>
       ))}
     </Card>
@@ -74,6 +75,9 @@ export function ComparisonTable({ title, labels, rows }: ComparisonTableProps): 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  rowLabel: { flex: 1.45 },
-  cell: { flex: 1, letterSpacing: -0.5, fontVariant: ['tabular-nums'] },
+  rowLabel: { flex: 1.5 },
+  cell: { flex: 1 },
+  wideCell: { flex: 1.2 },
+  value: { fontSize: 14, letterSpacing: -0.3, fontVariant: ['tabular-nums'] },
+  header: { letterSpacing: 0 },
 });
