@@ -64,7 +64,12 @@ export function MapPanel({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  panel: { height: '34%', backgroundColor: colors.mapBackground },
+  panel: {
+    height: '34%',
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.mapBackground,
+  },
   expanded: { height: '68%' },
   controls: {
     position: 'absolute',

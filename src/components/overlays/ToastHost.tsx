@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -37,8 +37,10 @@ export function ToastHost(): ReactElement | null {
       entering={FadeInDown}
       style={[styles.toast, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}
     >
-      <IconChip icon={ICONS[toast.tone]} tone={toast.tone} size={28} />
-      <AppText variant="bodyStrong" style={styles.message}>
+      <View style={styles.iconBackground}>
+        <IconChip icon={ICONS[toast.tone]} tone={toast.tone} size={28} />
+      </View>
+      <AppText variant="bodyStrong" color="background" style={styles.message}>
         {toast.message}
       </AppText>
     </Animated.View>
@@ -55,11 +57,10 @@ const useStyles = createStylesHook(({ colors }) => ({
     gap: SPACING.md,
     padding: SPACING.md,
     borderRadius: RADIUS.button,
-    borderWidth: 1,
-    borderColor: colors.switchTrack,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.text,
     boxShadow: `0 8px 28px ${colors.scrim}`,
     pointerEvents: 'none',
   },
+  iconBackground: { borderRadius: RADIUS.pill, backgroundColor: colors.background },
   message: { flex: 1 },
 }));

@@ -37,7 +37,9 @@ export function RunEditor({ run, step, onStepChange }: RunEditorProps): ReactEle
   }
 
   async function handleDelete(): Promise<void> {
-    if (await deleteRun(run)) navigation.goBack();
+    const isDeleted = await deleteRun(run);
+    // Deleting the public copy is a request, and the rider can leave the screen before it ends.
+    if (isDeleted && navigation.isFocused()) navigation.goBack();
   }
 
   const menuItems: MenuItem[] = [
