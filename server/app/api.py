@@ -34,6 +34,9 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         title="Dropline API",
         version=version("dropline-server"),
         lifespan=lifespan,
+        # Both documentation pages load their scripts from a third party.
+        docs_url=None,
+        redoc_url=None,
         responses=ERROR_RESPONSES,
         generate_unique_id_function=get_operation_id,
     )

@@ -47,8 +47,12 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         json_deserializer=from_json,
         # Parameters hold email addresses and coordinates, which must stay out of logs.
         hide_parameters=True,
-        # A prepared statement's generic plan suits an average spot and is slow at a large one.
-        connect_args={"prepare_threshold": None, "connect_timeout": CONNECT_TIMEOUT_S},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_S,
+            "options": "-c timezone=UTC",
+            # A prepared statement's generic plan would ignore how much spots differ in size.
+            "prepare_threshold": None,
+        },
     )
 
 

@@ -24,6 +24,9 @@ settings = Settings()
 celery = Celery(broker=settings.redis_url)
 celery.conf.update(
     broker_connection_max_retries=None,
+    # Kombu 5.7 crashes the worker when it returns unacknowledged tasks to a Redis that is down.
+    # The sweep enqueues them again instead.
+    broker_transport_options={"ack_emulation": False},
     beat_schedule={
         "sweep": {
             "task": TaskName.SWEEP_PENDING_WORK.value,

@@ -15,7 +15,6 @@ from harness.mailbox import Mailbox
 from harness.processes import HOST, Service, find_free_port, wait_until
 
 SUPPORT_EMAIL = "support@example.com"
-HIGH_RATE_LIMIT = "100000/minute"
 
 
 class Stack:
@@ -48,11 +47,7 @@ class Stack:
         self.redis = self._start_service(redis_command, redis_port)
         worker_command = [sys.executable, "-m", "celery", "--app=app.worker", "worker", "--beat"]
         self.worker = self._start_service(
-            [
-                *worker_command,
-                "--concurrency=2",
-                f"--schedule={self._directory}/beat",
-            ]
+            [*worker_command, "--concurrency=2", f"--schedule={self._directory}/beat"]
         )
         self.api = self.start_api()
 
@@ -79,9 +74,9 @@ class Stack:
             client.put("/profile", json={"displayName": display_name}).raise_for_status()
         return client
 
-    def execute_sql(self, statement: str, *parameters: object) -> list[tuple[Any, ...]]:
+    def execute_sql(self, statement: str) -> list[tuple[Any, ...]]:
         with psycopg.connect(self.database_url, autocommit=True) as connection:
-            cursor = connection.execute(statement, parameters or None)
+            cursor = connection.execute(statement)
             return cursor.fetchall() if cursor.description else []
 
     def reset_rate_limits(self) -> None:

@@ -1,3 +1,4 @@
+import psycopg
 import pytest
 
 from harness.client import encode_track
@@ -13,6 +14,10 @@ from tests.helpers import (
     receive_message,
     stop_temporarily,
     subscribe_to_changes,
+)
+
+SELECT_BLOCKED_QUERIES = (
+    "SELECT pid FROM pg_locks WHERE relation = 'courses'::regclass AND NOT granted"
 )
 
 
@@ -37,6 +42,20 @@ def test_upload_during_outage_is_ranked_and_later_assigned(stack, rider, service
     stack.wait_for_course_assignment()
 
     assert get_spot(rider, run)["courseCount"] == 1
+
+
+def test_worker_survives_redis_outage_while_holding_prefetched_tasks(stack, rider):
+    with psycopg.connect(stack.database_url) as connection:
+        # Blocks the worker's processes, so that further tasks wait in it unacknowledged.
+        connection.execute("LOCK TABLE courses")
+        for index in range(6):
+            rider.upload_run(spotName=f"Spot {index}")
+        wait_until(lambda: connection.execute(SELECT_BLOCKED_QUERIES).fetchall())
+        with stop_temporarily(stack.redis):
+            wait_until(lambda: "Connection to broker lost" in stack.worker.log_path.read_text())
+    stack.wait_for_course_assignment()
+
+    assert len(stack.execute_sql("TABLE courses")) == 6
 
 
 def test_track_of_run_deleted_during_redis_outage_is_removed_later(stack, rider):

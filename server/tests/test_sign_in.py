@@ -1,3 +1,5 @@
+import pytest
+
 from tests.helpers import get_error, map_concurrently, stop_temporarily
 
 EMAIL = "rider@example.com"
@@ -112,7 +114,10 @@ def test_smtp_outage_returns_503(stack, client):
     assert get_error(response) == (503, "service_unavailable")
 
 
-def test_email_with_line_break_returns_422_naming_field(client):
-    response = client.post("/auth/code", json={"email": f"{EMAIL}\r\nBcc: other@example.com"})
+@pytest.mark.parametrize(
+    "email", ["rider", f"{EMAIL}\r\nBcc: other@example.com", "=?utf-8?q?a=0Ab?=@example.com"]
+)
+def test_invalid_email_returns_422_naming_field(client, email):
+    response = client.post("/auth/code", json={"email": email})
 
     assert (response.status_code, response.json()["field"]) == (422, "email")

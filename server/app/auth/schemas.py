@@ -6,7 +6,15 @@ from pydantic import AfterValidator, EmailStr, Field
 from app.riders.schemas import Profile
 from app.schemas import Schema
 
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def normalize_email(email: str) -> str:
+    # Mail headers decode "=?...?=" (RFC 2047), which would turn it into a different address.
+    if "=?" in email:
+        raise ValueError('An email address cannot contain "=?"')
+    return email.lower()
+
+
+EmailAddress = Annotated[EmailStr, AfterValidator(normalize_email)]
 
 
 class CodeRequest(Schema):

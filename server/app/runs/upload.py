@@ -59,7 +59,6 @@ async def store_run(
         insert(TrackDeletion).values(run_id=run.id, due_at=func.now() + ORPHAN_FILE_LIFETIME)
     )
     await db.commit()
-    await db.execute(delete(TrackDeletion).filter_by(run_id=run.id))
 
     await lock_owner(db, owner_id)
     existing_run = await db.scalar(
@@ -74,6 +73,7 @@ async def store_run(
         await add_run_to_spot(db, run, spot_name, city.country_code)
         db.add(run)
         await mark_runs_pending(db, select(Run.id).filter_by(id=run.id))
+    await db.execute(delete(TrackDeletion).filter_by(run_id=run.id))
     await db.commit()
     return existing_run or run
 
