@@ -20,7 +20,7 @@ export const friends = {
     prompt: 'Who do you ride with?',
     promptMessage: 'Follow them to get their runs in your feed.',
     empty: 'No riders found',
-    emptyMessage: 'Nobody’s name matches “{{text}}”. Check the spelling.',
+    emptyMessage: 'No name matches “{{text}}”. Check the spelling.',
   },
   follow: {
     follow: 'Follow',

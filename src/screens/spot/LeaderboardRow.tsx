@@ -71,7 +71,7 @@ export const LeaderboardRow = memo(function LeaderboardRow({
       <View style={styles.lines}>
         <View style={styles.line}>
           <View style={styles.rider}>
-            <AppText variant="bodyStrong" numberOfLines={1} style={styles.shrinkingText}>
+            <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
               {run.ownerName}
             </AppText>
             {isOwn && <Badge label={t('spots.leaderboard.you')} />}
@@ -86,12 +86,7 @@ export const LeaderboardRow = memo(function LeaderboardRow({
           </View>
         </View>
         <View style={styles.line}>
-          <AppText
-            variant="secondary"
-            color="textMuted"
-            numberOfLines={1}
-            style={styles.shrinkingText}
-          >
+          <AppText variant="secondary" color="textMuted" numberOfLines={1} style={styles.details}>
             {details}
           </AppText>
           <AppText variant="secondary" color="textMuted">
@@ -108,13 +103,9 @@ const useStyles = createStylesHook(({ tints }) => ({
   ownRow: { backgroundColor: tints.accent },
   rank: { minWidth: 26, alignItems: 'center' },
   lines: { flex: 1 },
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   rider: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  shrinkingText: { flexShrink: 1 },
+  name: { flexShrink: 1 },
+  details: { flex: 1 },
   measurement: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
 }));
