@@ -64,6 +64,7 @@ test('offline, error and loading states of Spots and Friends', async ({
   await page.route(`${API_URL}/**`, (route) => route.fulfill(UNAUTHORIZED));
   await app.pressButton(/^Rank 2 /);
   await expect(app.getText('Sign in to see this run')).toBeVisible();
+  await expect(app.getText(/^You’ve been signed out/)).toBeVisible();
   await expect(app.getText(/^You’ve been signed out/)).toBeHidden();
   await captureScreen('public-run-signed-out');
   await app.pressButton('Back');
