@@ -4,7 +4,6 @@ export const SPORTS = ['longboard', 'mountain_bike', 'snowboard', 'ski', 'other'
 
 export type Sport = (typeof SPORTS)[number];
 export type RecordingMode = 'auto' | 'manual';
-export type RunState = 'waiting' | 'recording' | 'paused' | 'saved';
 
 /** One GPS sample. `t` is epoch milliseconds; a value that the source lacks is null. */
 export interface Fix extends Coordinate {
