@@ -28,6 +28,7 @@ test('Compare with public runs', async ({ app, page, captureScreen }) => {
   await captureScreen('compare-picker-signed-out');
   const rider = await createRider('Demo rider');
   await signIn(app, rider.email);
+  await expect(app.getText(/^Signed in as/)).toBeHidden();
   await expect(app.getText('No runs from friends yet')).toBeVisible();
   await captureScreen('compare-picker-no-friends');
 

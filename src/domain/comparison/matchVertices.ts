@@ -1,4 +1,4 @@
-import { findCandidates, type Candidate } from './candidates';
+import { findCandidates, MATCH_RADIUS_M, type Candidate } from './candidates';
 import { createEdgeIndex } from './edgeIndex';
 import { splitPath, type MatchPath } from './matchPath';
 import {
@@ -7,7 +7,7 @@ import {
   MAX_OPEN_PATH_COUNT,
   type PathSearch,
 } from './pathSearch';
-import type { Vertex } from './vertices';
+import { computePlanarDistanceM, type Vertex } from './vertices';
 
 /** Beyond the distance that the base has covered, a path looks this much further ahead. */
 const LOOKAHEAD_M = 10;
@@ -56,15 +56,17 @@ export function matchVertices(
   const edgeIndex = createEdgeIndex(otherVertices);
   let search: PathSearch = { openPaths: [], bestPath: null };
   for (let index = 0; index < baseVertices.length; index++) {
-    const edgesAhead = listEdgesAhead(search.openPaths, baseVertices[index], otherVertices);
+    const baseVertex = baseVertices[index];
+    const edgesAhead = listEdgesAhead(search.openPaths, baseVertex, otherVertices);
     let candidates = findCandidates(baseVertices, index, otherVertices, edgesAhead);
-    const isQueryDue =
-      index % QUERY_INTERVAL === 0 && search.openPaths.length < MAX_OPEN_PATH_COUNT;
-    if (isQueryDue || !candidates.some(isTracking)) {
-      const nearbyEdges = edgeIndex.findEdges(baseVertices[index], estimateOtherOdometerM(search));
+    const isNearOtherStart = computePlanarDistanceM(baseVertex, otherVertices[0]) <= MATCH_RADIUS_M;
+    const isQueryDue = index % QUERY_INTERVAL === 0 || isNearOtherStart;
+    const canOpenPath = search.openPaths.length < MAX_OPEN_PATH_COUNT;
+    if ((isQueryDue && canOpenPath) || !candidates.some(isTracking)) {
+      const nearbyEdges = edgeIndex.findEdges(baseVertex, estimateOtherOdometerM(search));
       candidates = findCandidates(baseVertices, index, otherVertices, nearbyEdges);
     }
-    search = advanceSearch(search, candidates, baseVertices[index].odometerM);
+    search = advanceSearch(search, candidates, baseVertex.odometerM);
   }
   return splitPath(search.bestPath).filter((range) => range.length > 1);
 }

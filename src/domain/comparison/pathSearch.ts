@@ -36,6 +36,14 @@ function findBestPathTo(candidate: Candidate, { openPaths, bestPath }: PathSearc
   return joinPath(bestPath, candidate);
 }
 
+/** Keeps the likeliest paths, in the other route's order. */
+function prunePaths(paths: MatchPath[]): MatchPath[] {
+  return paths
+    .sort((first, second) => computePriority(second) - computePriority(first))
+    .slice(0, MAX_OPEN_PATH_COUNT)
+    .sort((first, second) => first.match.edge - second.match.edge);
+}
+
 export function advanceSearch(
   search: PathSearch,
   candidates: readonly Candidate[],
@@ -54,10 +62,7 @@ export function advanceSearch(
     if (!wasContinued && isPathOpen(oldPath, baseOdometerM)) openPaths.push(oldPath);
   }
 
-  if (openPaths.length > MAX_OPEN_PATH_COUNT) {
-    openPaths.sort((first, second) => computePriority(second) - computePriority(first));
-    openPaths.length = MAX_OPEN_PATH_COUNT;
-  }
-  if (openPaths.length > 1) openPaths.sort((first, second) => first.match.edge - second.match.edge);
-  return { openPaths, bestPath };
+  // Candidates arrive in route order, so the usual case needs no sorting.
+  const needsPruning = openPaths.length > Math.min(candidates.length, MAX_OPEN_PATH_COUNT);
+  return { openPaths: needsPruning ? prunePaths(openPaths) : openPaths, bestPath };
 }

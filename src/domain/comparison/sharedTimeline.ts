@@ -7,7 +7,7 @@ import type { TimeSpan } from './types';
 export interface SharedTimeline {
   /** When the base rider was on shared road. */
   spans: TimeSpan[];
-  /** Meaningful only within `spans`. */
+  /** Outside `spans`, it moves evenly from the end of one to the start of the next. */
   getOtherTimestampMs: Interpolator;
   /** The difference in moving time so far. It stays constant between `spans`. */
   getGapS: Interpolator;

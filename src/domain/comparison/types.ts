@@ -1,4 +1,4 @@
-/** Every time difference is the base run's time minus the other's: negative when base is faster. */
+// Every time difference is the base run's time minus the other's: negative when base is faster.
 
 export type Outcome = 'faster' | 'slower' | 'equal';
 export type TurnDirection = 'left' | 'right';

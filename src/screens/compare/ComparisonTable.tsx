@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
   rowLabel: { flex: 1.5 },
   cell: { flex: 1 },
   wideCell: { flex: 1.2 },
-  value: { fontSize: 14, letterSpacing: -0.3, fontVariant: ['tabular-nums'] },
+  value: { letterSpacing: -0.5, fontVariant: ['tabular-nums'] },
   header: { letterSpacing: 0 },
 });

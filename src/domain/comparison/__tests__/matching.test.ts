@@ -112,6 +112,12 @@ describe.each(SEEDS)('with seed %i', (seed) => {
     expect(computeMaxErrorM(matches)).toBeLessThan(TOLERANCE_M);
   });
 
+  it('matches the first lap of a run that starts part of the way round', () => {
+    const matches = matchCourses(sliceCourse(createOval(5), 100), createOval(5), seed);
+
+    expect(computeMaxErrorM(matches, 100)).toBeLessThan(TOLERANCE_M);
+  });
+
   it('matches a shorter run to consecutive laps of a longer one', () => {
     const matches = selectBetween(matchCourses(createOval(4), createOval(12), seed), 20, 1580);
     const lapOffsetM = 400 * Math.round((matches[0].otherM ?? NaN) / 400);
