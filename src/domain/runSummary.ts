@@ -1,7 +1,8 @@
 import { computeDistanceM } from './geo';
 import type { RunSummary, TrackPoint } from './run';
 
-const DERIVED_SPEED_POINT_COUNT = 3;
+/** A derived speed is the time-weighted mean of this many point-to-point speeds. */
+const DERIVED_SPEED_STEP_COUNT = 3;
 
 export function splitSegments(points: readonly TrackPoint[]): TrackPoint[][] {
   const segments: TrackPoint[][] = [];
@@ -28,12 +29,13 @@ export function computeAverageSpeedMps(distanceM: number, durationS: number): nu
   return durationS > 0 ? distanceM / durationS : 0;
 }
 
-/** Path length over time across the 3 points around each point, within its segment. */
+/** Path length over time across the 3 steps around each point, or across a shorter segment. */
 function computeDerivedSpeeds(points: readonly TrackPoint[]): number[] {
   return splitSegments(points).flatMap((segment) =>
     segment.map((_, index) => {
-      const start = Math.max(0, Math.min(index - 1, segment.length - DERIVED_SPEED_POINT_COUNT));
-      const span = segment.slice(start, start + DERIVED_SPEED_POINT_COUNT);
+      const lastStart = segment.length - 1 - DERIVED_SPEED_STEP_COUNT;
+      const start = Math.max(0, Math.min(index - 2, lastStart));
+      const span = segment.slice(start, start + DERIVED_SPEED_STEP_COUNT + 1);
       return computeAverageSpeedMps(computePathLengthM(span), computeDurationS(span));
     }),
   );

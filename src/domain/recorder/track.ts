@@ -51,7 +51,8 @@ export function appendPoint(track: Track | null, point: TrackPoint): Track {
   const isSameSegment = track.point.segment === point.segment;
   const distanceM = track.distanceM + (isSameSegment ? computeDistanceM(track.point, point) : 0);
   const movingTimeS = track.movingTimeS + (isSameSegment ? (point.t - track.point.t) / 1000 : 0);
-  const spanStart = track.previous?.point.segment === point.segment ? track.previous : null;
+  const threeStepsBack = track.previous?.previous;
+  const spanStart = threeStepsBack?.point.segment === point.segment ? threeStepsBack : null;
   const derivedSpeedMps = spanStart
     ? computeAverageSpeedMps(distanceM - spanStart.distanceM, movingTimeS - spanStart.movingTimeS)
     : 0;
