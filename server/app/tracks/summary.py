@@ -6,6 +6,8 @@ from app.geo.geometry import FloatArray
 from app.tracks.schemas import RunSummary
 from app.tracks.track import Track
 
+DERIVED_SPEED_STEP_COUNT = 3
+
 
 def compute_run_summary(track: Track) -> RunSummary:
     distance_m = track.step_distances_m[track.is_step_in_segment].sum()
@@ -30,11 +32,13 @@ def compute_max_speed_mps(track: Track) -> float:
 
 
 def compute_derived_speeds_mps(track: Track) -> FloatArray:
-    """Path length over time across 3 points of a segment, or across a whole 2-point segment."""
+    """Path length over time across 3 steps of a segment, or across a whole shorter segment."""
     segment_starts = np.searchsorted(track.segments, track.segments, side="left")
     segment_ends = np.searchsorted(track.segments, track.segments, side="right") - 1
-    window_ends = np.minimum(np.arange(len(track.segments)) + 2, segment_ends)
-    window_starts = np.maximum(window_ends - 2, segment_starts)
+    window_ends = np.minimum(
+        np.arange(len(track.segments)) + DERIVED_SPEED_STEP_COUNT, segment_ends
+    )
+    window_starts = np.maximum(window_ends - DERIVED_SPEED_STEP_COUNT, segment_starts)
 
     cumulative_distances_m = track.cumulative_distances_m
     distances_m = cumulative_distances_m[window_ends] - cumulative_distances_m[window_starts]
