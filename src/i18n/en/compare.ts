@@ -21,8 +21,8 @@ export const compare = {
     equal: 'Dead heat',
     sharedPart: 'Over the {{distance}} that both runs share',
     mostInCorner: 'Most of it in corner {{number}}',
-    faster: '{{duration}} of it gained in corner {{number}}',
-    slower: '{{duration}} of it lost in corner {{number}}',
+    faster: '{{duration}} gained in corner {{number}}',
+    slower: '{{duration}} lost in corner {{number}}',
   },
   gap: {
     label: 'Time gap along the run',

@@ -8,6 +8,8 @@ import type { UnitSystem } from '../../domain/units';
 import { i18n } from '../../i18n';
 import { formatDistance } from '../../utils/formatMeasurement';
 
+type CornerResult = Pick<Corner, 'number' | 'timeDifferenceS'>;
+
 /** Null when the result over the shared road is also the difference between the whole runs. */
 export function describeSharedPart(
   { base, other }: RunPair,
@@ -24,15 +26,18 @@ export function describeSharedPart(
 /** Names the corner that contributed most to the result, if any did. */
 export function describeDecisiveCorner(
   timeDifferenceS: number,
-  corners: readonly Pick<Corner, 'number' | 'timeDifferenceS'>[],
+  corners: readonly CornerResult[],
 ): string | null {
   const outcome = classifyTimeDifference(timeDifferenceS);
   if (outcome === 'equal') return null;
 
-  const corner = greatest(corners, (candidate) => candidate.timeDifferenceS / timeDifferenceS);
+  const computeShare = (corner: CornerResult): number => corner.timeDifferenceS / timeDifferenceS;
+  const corner = greatest(corners, computeShare);
   if (!corner || classifyTimeDifference(corner.timeDifferenceS) !== outcome) return null;
 
-  const isMajority = corner.timeDifferenceS / timeDifferenceS > 0.5;
+  // Gains and losses cancel out, so a share can exceed 1, and several can exceed a half.
+  const isMajority =
+    computeShare(corner) <= 1 && corners.filter((other) => computeShare(other) > 0.5).length === 1;
   return i18n.t(`compare.result.${isMajority ? 'mostInCorner' : outcome}`, {
     number: corner.number,
     duration: formatGap(corner.timeDifferenceS),
