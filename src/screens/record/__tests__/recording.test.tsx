@@ -112,6 +112,16 @@ describe('active recording', () => {
     expect(services.repositories.runs.getStats().runCount).toBe(0);
   });
 
+  it('closes the Cancel confirmation when the run is saved behind it', async () => {
+    const { deliverPhases } = await renderArmedApp();
+    await deliverPhases(rideFor(30));
+    await pressButton('Cancel');
+
+    await deliverPhases(standFor(6));
+
+    expect(screen.queryByText('Discard this run?')).toBeNull();
+  });
+
   it('keeps the screen awake only while the live panel is visible', async () => {
     const { deliverPhases, platform } = await renderArmedApp();
     await deliverPhases(rideFor(30));

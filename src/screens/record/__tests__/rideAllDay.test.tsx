@@ -36,6 +36,16 @@ describe('Ride all day', () => {
     expect(await screen.findByLabelText('Runs 1')).toBeOnTheScreen();
   });
 
+  it('closes the Cancel confirmation when one batch ends a run and starts the next', async () => {
+    const { deliverPhases } = await renderArmedApp('allDay');
+    await deliverPhases(standFor(10), descendBy(50));
+    await pressButton('Cancel');
+
+    await deliverPhases(standFor(10), climbBy(50, 15), standFor(10), descendBy(50));
+
+    expect(screen.queryByText('Discard this run?')).toBeNull();
+  });
+
   it('shows a toast when the day ends without a run', async () => {
     await renderArmedApp('allDay');
 
