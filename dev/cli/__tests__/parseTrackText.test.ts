@@ -28,6 +28,12 @@ it.each([
   expect(parseTrackText('ride.csv', text)).toEqual([FIX]);
 });
 
+it('reads a constant altitude of 0 as missing', () => {
+  const [fix] = parseTrackText('ride.csv', `${HEADER}\n${ROW.replace('1480', '0')}`);
+
+  expect(fix.altitudeM).toBeNull();
+});
+
 it.each([
   ['CSV header lacks accuracy_m', 'timestamp_ms,lat,lng,altitude_m,speed_mps'],
   ['the file has no fixes', HEADER],

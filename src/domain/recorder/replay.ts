@@ -9,20 +9,19 @@ export interface ReplayOptions {
   autoRearm: boolean;
   /** Defaults to those of the default settings. */
   thresholds?: Thresholds;
-  /** Arms again whenever the recorder disarms, so that a file of several days is read whole. */
+  /** Arms again also after the first run, so that a file of several days is read whole. */
   rearmsWhenIdle?: boolean;
 }
 
 /** A recorder that is armed at its first fix and keeps its runs in memory. */
 interface Replay {
   options: ReplayOptions;
-  /** Null before the first fix. */
-  state: RecorderState | null;
+  state: RecorderState;
   runs: TrackPoint[][];
 }
 
 function applyEvent({ options, state, runs }: Replay, event: RecorderEvent): Replay {
-  const transition = reduceRecorder(state ?? IDLE_STATE, event);
+  const transition = reduceRecorder(state, event);
   let nextRuns = runs;
   for (const outcome of transition.outcomes) {
     if (outcome.type === 'runFinished') nextRuns = [...nextRuns, outcome.points];
@@ -34,7 +33,8 @@ function feedFix(replay: Replay, fix: Fix): Replay {
   const { mode, autoRearm, thresholds = DEFAULT_SETTINGS, rearmsWhenIdle } = replay.options;
   const event: RecorderEvent = { type: 'fixes', fixes: [fix] };
   const next = applyEvent(replay, event);
-  const shouldArm = replay.state === null || (rearmsWhenIdle && next.state?.status === 'idle');
+  // A stale fix from hours before the ride makes waiting time out, which must not end the replay.
+  const shouldArm = next.state.status === 'idle' && (rearmsWhenIdle || next.runs.length === 0);
   if (!shouldArm) return next;
 
   const config = { mode, autoRearm, thresholds };
@@ -42,7 +42,7 @@ function feedFix(replay: Replay, fix: Fix): Replay {
 }
 
 export function startReplay(options: ReplayOptions): Replay {
-  return { options, state: null, runs: [] };
+  return { options, state: IDLE_STATE, runs: [] };
 }
 
 /** Any split of the same ordered fixes into calls gives the same result. */

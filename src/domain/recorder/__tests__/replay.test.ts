@@ -22,6 +22,12 @@ it('ignores the fixes after the recorder disarms', () => {
   expect(replayFixes([...FIRST_DAY, ...SECOND_DAY], ALL_DAY).map(getTimeSpanS)).toEqual([[0, 30]]);
 });
 
+it('reads the ride after a stale fix from the day before', () => {
+  const runs = replayFixes([FIRST_DAY[0], ...SECOND_DAY], ALL_DAY);
+
+  expect(runs.map(getTimeSpanS)).toEqual([[86_400, 86_430]]);
+});
+
 it('reads every day with rearmsWhenIdle', () => {
   const runs = replayFixes([...FIRST_DAY, ...SECOND_DAY], { ...ALL_DAY, rearmsWhenIdle: true });
 
