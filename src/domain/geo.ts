@@ -33,6 +33,14 @@ export function computeDistanceM(from: Coordinate, to: Coordinate): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
+export function computePathLengthM(path: readonly Coordinate[]): number {
+  let lengthM = 0;
+  for (let index = 1; index < path.length; index++) {
+    lengthM += computeDistanceM(path[index - 1], path[index]);
+  }
+  return lengthM;
+}
+
 export function interpolateNumber(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }

@@ -1,4 +1,4 @@
-import { computeDistanceM } from './geo';
+import { computePathLengthM } from './geo';
 import type { RunSummary, TrackPoint } from './run';
 
 /** A derived speed is the time-weighted mean of this many point-to-point speeds. */
@@ -11,14 +11,6 @@ export function splitSegments(points: readonly TrackPoint[]): TrackPoint[][] {
     segments[segments.length - 1].push(point);
   });
   return segments;
-}
-
-function computePathLengthM(segment: readonly TrackPoint[]): number {
-  let lengthM = 0;
-  for (let index = 1; index < segment.length; index++) {
-    lengthM += computeDistanceM(segment[index - 1], segment[index]);
-  }
-  return lengthM;
 }
 
 function computeDurationS(segment: readonly TrackPoint[]): number {

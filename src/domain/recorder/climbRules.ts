@@ -1,7 +1,7 @@
 import type { Fix } from '../run';
 import { computeMedian, MEDIAN_POINT_COUNT } from './altitudeMedian';
 import { extendProfile } from './altitudeProfile';
-import { findLapStart, hasCompletedLap, isOnLift } from './climb';
+import { findLapStart, hasCompletedLap, isOnLift, isReturningToTop } from './climb';
 import { endRecording } from './endings';
 import { createTransition, type ArmedState, type Transition } from './state';
 
@@ -32,5 +32,8 @@ export function applyClimbRules(previous: ArmedState, fix: Fix): Transition {
   if (config.autoRearm && hasCompletedLap(profile, sample, lapStart)) {
     return endRecording({ ...state, previousLapStart: lapStart }, 'lap', fix.t);
   }
-  return isOnLift(profile, sample) ? endRecording(state, 'lift', fix.t) : createTransition(state);
+  if (!isOnLift(profile, sample)) return createTransition(state);
+
+  const isLap = config.autoRearm && isReturningToTop(profile, sample);
+  return endRecording(state, isLap ? 'lap' : 'lift', fix.t);
 }

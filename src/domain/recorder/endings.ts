@@ -1,6 +1,6 @@
 import { getLargestFallM } from './altitudeProfile';
-import { findDescent } from './descent';
 import { isTooShort, prepareRunPoints } from './runPoints';
+import { MIN_DROP_M, selectDescents } from './selectDescents';
 import {
   createTransition,
   getMovingTrack,
@@ -12,7 +12,6 @@ import {
 import { listPoints } from './track';
 import { convertKmhToMps } from '../units';
 
-const MIN_DROP_M = 5;
 /** A smaller fall that leads into a climb is a dip in the lift line or the shuttle road. */
 const MIN_DROP_BEFORE_LIFT_M = 20;
 
@@ -20,21 +19,25 @@ type EndReason = 'stop' | 'lift' | 'lap' | 'finish';
 
 /** The drop that the recording's descent needs; null when the whole recording is the run. */
 function getRequiredDropM(state: ArmedState, reason: EndReason): number | null {
+  if (state.profile === null) return null;
   if (reason === 'lift') return MIN_DROP_BEFORE_LIFT_M;
   return state.config.autoRearm || state.hasClimbed ? MIN_DROP_M : null;
 }
 
-function extractRun(state: ArmedState, reason: EndReason): RecorderOutcome {
-  let points = listPoints(getMovingTrack(state));
+/** One outcome for each run in the recording, or the reason why it has none. */
+function extractRuns(state: ArmedState, reason: EndReason): RecorderOutcome[] {
+  const recordedPoints = listPoints(getMovingTrack(state));
   const requiredDropM = getRequiredDropM(state, reason);
-  if (requiredDropM !== null && state.profile !== null) {
-    const descent = findDescent(points, convertKmhToMps(state.config.thresholds.startSpeedKmh));
-    if (descent === null || descent.dropM < requiredDropM) return { type: 'noDescent' };
-    points = descent.points;
-  }
+  const ridingSpeedMps = convertKmhToMps(state.config.thresholds.startSpeedKmh);
+  const parts =
+    requiredDropM === null
+      ? [recordedPoints]
+      : selectDescents(recordedPoints, ridingSpeedMps, requiredDropM);
+  if (parts.length === 0) return [{ type: 'noDescent' }];
 
-  points = prepareRunPoints(points);
-  return isTooShort(points) ? { type: 'tooShort' } : { type: 'runFinished', points };
+  const runs = parts.map(prepareRunPoints).filter((points) => !isTooShort(points));
+  if (runs.length === 0) return [{ type: 'tooShort' }];
+  return runs.map((points) => ({ type: 'runFinished', points }));
 }
 
 export function disarmRecorder(state: ArmedState, ...outcomes: RecorderOutcome[]): Transition {
@@ -47,10 +50,10 @@ export function disarmRecorder(state: ArmedState, ...outcomes: RecorderOutcome[]
 export function finishRecorder(state: ArmedState): Transition {
   if (state.track === null) return disarmRecorder(state);
 
-  const outcome = extractRun(state, 'finish');
+  const outcomes = extractRuns(state, 'finish');
   // A day usually ends somewhere other than on a descent, which needs no notice.
-  const isExpected = outcome.type === 'noDescent' && state.config.autoRearm;
-  return isExpected ? disarmRecorder(state) : disarmRecorder(state, outcome);
+  const isExpected = outcomes[0].type === 'noDescent' && state.config.autoRearm;
+  return isExpected ? disarmRecorder(state) : disarmRecorder(state, ...outcomes);
 }
 
 /**
@@ -62,9 +65,9 @@ export function endRecording(
   reason: EndReason,
   timestampMs: number,
 ): Transition {
-  const outcome = extractRun(state, reason);
-  if (outcome.type === 'runFinished' && !state.config.autoRearm) {
-    return disarmRecorder(state, outcome);
+  const outcomes = extractRuns(state, reason);
+  if (outcomes[0].type === 'runFinished' && !state.config.autoRearm) {
+    return disarmRecorder(state, ...outcomes);
   }
 
   const waiting: ArmedState = {
@@ -76,9 +79,9 @@ export function endRecording(
     track: null,
     profile: null,
   };
-  return outcome.type === 'noDescent'
+  return outcomes[0].type === 'noDescent'
     ? createTransition(waiting)
-    : createTransition(waiting, outcome);
+    : createTransition(waiting, ...outcomes);
 }
 
 /** Whether the rider has been on a climb and nothing since would be saved as a run. */

@@ -1,3 +1,4 @@
+import { computeDistanceM } from '../geo';
 import type { TrackPoint } from '../run';
 import { computeRunSummary, splitSegments } from '../runSummary';
 import { smoothAltitudes } from './altitudeMedian';
@@ -22,7 +23,11 @@ function clearAltitudeSpikes(points: readonly TrackPoint[]): TrackPoint[] {
   const mediansM = smoothAltitudes(points);
   return points.map((point, index) => {
     const deviationM = point.altitudeM === null ? 0 : Math.abs(point.altitudeM - mediansM[index]);
-    return deviationM > MAX_ALTITUDE_DEVIATION_M ? { ...point, altitudeM: null } : point;
+    if (deviationM <= MAX_ALTITUDE_DEVIATION_M) return point;
+
+    // At a run's ends the median is one-sided, so between sparse fixes a slope deviates too.
+    const isSlope = deviationM <= computeDistanceM(point, points[index - 1] ?? points[index + 1]);
+    return isSlope ? point : { ...point, altitudeM: null };
   });
 }
 

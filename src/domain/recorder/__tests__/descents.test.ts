@@ -15,6 +15,7 @@ const WALK_KMH = 4;
 const CHAIRLIFT_KMH = 8;
 const SHUTTLE_KMH = 18;
 const STOP = standFor(20);
+const SHUTTLE_ROAD = rideFor(150, { climbRateMps: -0.1 });
 
 function replayDistancesM(fixes: Fix[], options: ReplayOptions) {
   return replayFixes(fixes, options).map((run) => Math.round(computeRunSummary(run).distanceM));
@@ -122,6 +123,24 @@ describe('Ride all day', () => {
     expect(recordDistancesM(phases, ALL_DAY)).toEqual([1000]);
   });
 
+  it('leaves out a shuttle road that descends 15 m after a long stop at the bottom', () => {
+    const phases = [descendBy(200), standFor(180), SHUTTLE_ROAD, climbBy(215, SHUTTLE_KMH)];
+
+    expect(recordDistancesM(phases, ALL_DAY)).toEqual([2000]);
+  });
+
+  it('leaves out a shuttle road that descends 15 m to a long stop at the top', () => {
+    const phases = [climbBy(215, SHUTTLE_KMH), SHUTTLE_ROAD, standFor(180), descendBy(200)];
+
+    expect(recordDistancesM(phases, ALL_DAY)).toEqual([2000]);
+  });
+
+  it('keeps the last 15 m of a trail after a long stop', () => {
+    const phases = [descendBy(200), standFor(180), descendBy(15)];
+
+    expect(recordDistancesM(phases, ALL_DAY)).toEqual([2150]);
+  });
+
   it('leaves out an abandoned attempt that the rider walks back from', () => {
     const phases = [
       rideFor(8, { climbRateMps: -2 }),
@@ -133,6 +152,13 @@ describe('Ride all day', () => {
     ];
 
     expect(recordDistancesM(phases, ALL_DAY)).toEqual([550]);
+  });
+
+  it('saves a lap whose drop reads 19 m when the walk back reads 24 m', () => {
+    const descent = rideFor(76, { climbRateMps: -0.25 });
+    const walkBack = { speedKmh: 3.6, durationS: 760, climbRateMps: 24 / 760, headingDegrees: 180 };
+
+    expect(recordDistancesM([descent, STOP, walkBack], ALL_DAY)).toEqual([760]);
   });
 
   it('saves nothing for a fall of under 5 m', () => {
@@ -152,7 +178,7 @@ describe('Ride all day', () => {
   });
 });
 
-describe('laps of a 12 m hill', () => {
+describe('laps of a small hill', () => {
   it.each([WALK_KMH, 12])('saves each lap with a return at %i km/h', (kmh) => {
     const phases = repeatPhases(6, [descendBy(12), STOP, climbBy(12, kmh), STOP]);
 
@@ -163,6 +189,30 @@ describe('laps of a 12 m hill', () => {
     const phases = repeatPhases(6, [climbBy(12, 12), STOP, descendBy(12), STOP]);
 
     expect(recordDistancesM(phases, ALL_DAY)).toEqual(Array(6).fill(120));
+  });
+
+  it('saves each lap when the recording begins on the way to the hill', () => {
+    const laps = repeatPhases(4, [descendBy(12), STOP, climbBy(12, WALK_KMH), STOP]);
+
+    expect(recordDistancesM([rideFor(40), STOP, ...laps], ALL_DAY)).toEqual(Array(4).fill(120));
+  });
+
+  it('saves each lap of a hill under 100 m long', () => {
+    const phases = repeatPhases(4, [descendBy(8), STOP, climbBy(8, WALK_KMH), STOP]);
+
+    expect(recordDistancesM(phases, ALL_DAY)).toEqual(Array(4).fill(80));
+  });
+
+  it('ends a lap where the rider turns round without a stop', () => {
+    const phases = [descendBy(12), standFor(2), climbBy(12, 12)];
+
+    expect(recordDistancesM(phases, ALL_DAY)).toEqual([120]);
+  });
+
+  it('starts a lap where the rider turns round without a stop', () => {
+    const phases = [climbBy(12, 12), standFor(3), descendBy(12), STOP];
+
+    expect(recordDistancesM(phases, ALL_DAY)).toEqual([120]);
   });
 
   it.each([1, 2, 3])('saves each lap with 1.5 m of altitude drift, seed %i', (seed) => {

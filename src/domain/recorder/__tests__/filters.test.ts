@@ -74,6 +74,12 @@ it('leaves out a wrong first fix', () => {
   expect(getTimeSpanS(recordRun(fixes))).toEqual([1, 30]);
 });
 
+it('keeps the end altitudes of a steep run with a fix every 10 s', () => {
+  const fixes = buildPhaseTrack([rideFor(60, { climbRateMps: -4 })], { sampleRateHz: 0.1 });
+
+  expect(computeRunSummary(recordRun(fixes)).verticalDropM).toBe(240);
+});
+
 it('rounds fractional timestamps', () => {
   const fixes = buildFixes().map((fix) => ({ ...fix, t: fix.t + 0.25 }));
 
