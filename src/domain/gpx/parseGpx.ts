@@ -69,6 +69,9 @@ function createTrackCollector(): ElementHandler & { getTracks(): GpxTrack[] } {
         segment = (track?.points.at(-1)?.segment ?? 0) + 1;
       } else if (name === 'wpt') {
         hasWaypoints = true;
+      } else if (name === 'gps' && point !== null) {
+        // Slopes writes its speed as an attribute: <gte:gps speed="12.5"/>.
+        point.speedMps ??= parseNumber(attributes.speed);
       }
     },
 

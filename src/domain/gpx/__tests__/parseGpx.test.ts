@@ -34,6 +34,12 @@ describe('parseGpx', () => {
     expect(parsePoint(`${TIME}<extensions><x:speed>3</x:speed></extensions>`).speedMps).toBe(3);
   });
 
+  it('reads speed from the attribute that Slopes writes', () => {
+    const extensions = '<extensions><gte:gps speed="12.5" azimuth="212.3"/></extensions>';
+
+    expect(parsePoint(TIME + extensions).speedMps).toBe(12.5);
+  });
+
   it.each([
     ['a BOM', `\uFEFF${RIDE}`],
     ['CRLF line endings', RIDE.replaceAll('\n', '\r\n')],
