@@ -29,6 +29,8 @@ function isNetworkFailure(error: unknown): boolean {
 }
 
 function rethrowRequestError(error: unknown): never {
+  // The JSON parser's message can quote the body, which must stay out of crash reports.
+  if (error instanceof SyntaxError) throw new ApiError('invalid_response', 'The body is not JSON.');
   throw isNetworkFailure(error) ? new ApiError('unreachable', 'The request failed.') : error;
 }
 

@@ -77,6 +77,12 @@ describe('failures', () => {
     },
   );
 
+  it("classifies a captive portal's page as an invalid response", async () => {
+    setResponse(200, '<html>Sign in to the Wi-Fi</html>');
+
+    await expect(api.getFeed()).rejects.toMatchObject({ code: 'invalid_response' });
+  });
+
   it('does not classify an encoding error as unreachable', async () => {
     const error = new Error('Unsupported FormDataPart implementation');
     transport.fetch.mockRejectedValue(error);
