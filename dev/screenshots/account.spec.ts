@@ -3,11 +3,11 @@ import { holdRequests } from './serverResponses';
 import {
   createEmailAddress,
   createRider,
-  signIn,
   submitEmail,
   uploadRun,
 } from '../../e2e/support/accounts';
 import { createDemoRuns } from '../demoRuns';
+import { signInWithoutToast } from './signInWithoutToast';
 
 const LONG_NAME = 'Demo rider with a lengthy name';
 
@@ -39,8 +39,7 @@ test('Sign-in', async ({ app, captureScreen }) => {
 test('account settings and lists', async ({ app, page, captureScreen }) => {
   const { api, email } = await createRider(LONG_NAME);
   await app.pressButton('Settings');
-  await signIn(app, email);
-  await expect(app.getText(/^Signed in as/)).toBeHidden();
+  await signInWithoutToast(app, email);
   await captureScreen('account');
   await app.pressButton('Delete account');
   await captureScreen('account-delete');

@@ -1,5 +1,6 @@
 import { expect, test } from './fixtures';
-import { createRider, signIn } from '../../e2e/support/accounts';
+import { signInWithoutToast } from './signInWithoutToast';
+import { createRider } from '../../e2e/support/accounts';
 
 test.beforeEach(async ({ app }) => {
   await app.pressButton('Add demo runs');
@@ -27,8 +28,7 @@ test('Compare with public runs', async ({ app, page, captureScreen }) => {
   await app.selectOption('Friends');
   await captureScreen('compare-picker-signed-out');
   const rider = await createRider('Demo rider');
-  await signIn(app, rider.email);
-  await expect(app.getText(/^Signed in as/)).toBeHidden();
+  await signInWithoutToast(app, rider.email);
   await expect(app.getText('No runs from friends yet')).toBeVisible();
   await captureScreen('compare-picker-no-friends');
 

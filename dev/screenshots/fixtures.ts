@@ -14,7 +14,8 @@ interface ScreenshotFixtures {
 
 /** Runs in the page. A browser has no system font scale, so this applies it as `AppText` would. */
 function scaleText(fontScale: number): void {
-  const selector = '[style*="Inter_"][style*="line-height"]:not([data-scaled])';
+  const excluded = '[data-scaled], [data-testid="fixed-font-scale"] *';
+  const selector = `[style*="Inter_"][style*="line-height"]:not(${excluded})`;
   new MutationObserver(() => {
     for (const { style, dataset } of document.querySelectorAll<HTMLElement>(selector)) {
       const fontSize = parseFloat(style.fontSize);

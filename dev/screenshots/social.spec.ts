@@ -1,13 +1,8 @@
 import { expect, test } from './fixtures';
-import { createRider, signIn, uploadRun } from '../../e2e/support/accounts';
-import type { AppDriver } from '../../e2e/support/appDriver';
+import { signInWithoutToast } from './signInWithoutToast';
+import { createRider, uploadRun } from '../../e2e/support/accounts';
 import { createMountainCourse } from '../simulator/mountainCourse';
 import { simulateTrackPoints } from '../simulator/ride';
-
-async function signInWithoutToast(app: AppDriver, email: string) {
-  await signIn(app, email);
-  await expect(app.getText(/^Signed in as/)).toBeHidden();
-}
 
 test('Spots', async ({ app, captureScreen }) => {
   await app.openTab('Spots');

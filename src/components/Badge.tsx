@@ -18,7 +18,11 @@ export function Badge({ label, icon, tone = 'accent', size = 'small' }: BadgePro
   return (
     <View style={[styles.badge, styles[size], { backgroundColor: tints[tone] }]}>
       {icon !== undefined && <Icon name={icon} color={tone} size={isSmall ? 9 : 11} />}
-      <AppText variant={isSmall ? 'captionStrong' : 'secondaryStrong'} color={tone}>
+      <AppText
+        variant={isSmall ? 'captionStrong' : 'secondaryStrong'}
+        color={tone}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>
@@ -29,4 +33,5 @@ const styles = StyleSheet.create({
   badge: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.pill },
   small: { gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingVertical: 2 },
   large: { gap: 6, paddingHorizontal: SPACING.md, paddingVertical: 6 },
+  label: { flexShrink: 1 },
 });

@@ -57,7 +57,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={onPress}
-      style={[styles.button, styles[variant], styles[size], style]}
+      style={[styles.button, styles[variant], styles[size], isDisabled && styles.disabled, style]}
     >
       {isLoading && <ActivityIndicator color={colors[color]} />}
       {!isLoading && icon !== undefined && (
@@ -81,6 +81,7 @@ const useStyles = createStylesHook(({ colors, tints }) => ({
     borderRadius: RADIUS.button,
   },
   label: { flexShrink: 1 },
+  disabled: { opacity: 0.5 },
   primary: { backgroundColor: colors.accentFill },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
   muted: { borderWidth: 1, borderColor: colors.border },

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { Component, type ReactNode } from 'react';
 
 import { AppShell } from './AppShell';
@@ -32,6 +33,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
     if (!this.state.hasError) return this.props.children;
     return (
       <AppShell>
+        <StatusBar style="light" />
         <Screen>
           <ScreenScrollView>
             <ErrorCard

@@ -45,7 +45,7 @@ const useStyles = createStylesHook(({ colors, tints }) => ({
     gap: 6,
     paddingHorizontal: 14,
     borderWidth: 1,
-    borderColor: colors.switchTrack,
+    borderColor: colors.strongBorder,
     borderRadius: RADIUS.pill,
   },
   activeChip: { borderColor: colors.accentFill, backgroundColor: tints.accent },

@@ -9,19 +9,12 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: ColorName;
-  isDisabled?: boolean;
 }
 
-export function IconButton({
-  icon,
-  label,
-  onPress,
-  color,
-  isDisabled,
-}: IconButtonProps): ReactElement {
+export function IconButton({ icon, label, onPress, color }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} onPress={onPress} disabled={isDisabled} style={styles.button}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon name={icon} color={color} />
     </Touchable>
   );

@@ -52,7 +52,7 @@ function NextPageState({ query }: { query: PagedQuery<unknown> }): ReactElement 
   return query.isError && !query.isFetching ? (
     <RetryBanner error={query.error} onRetry={query.fetchNextPage} />
   ) : (
-    <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+    <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.accent} />
   );
 }
 

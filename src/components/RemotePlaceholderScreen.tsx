@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from './Button';
 import { ScreenScrollView } from './layout/ScreenScrollView';
 import { StackScreen } from './layout/StackScreen';
 import { RemoteQueryState } from './RemoteQueryState';
 import { SignInGate } from './SignInGate';
 import { StateCard } from './StateCard';
 import { hasErrorCode } from '../api/apiError';
-import { useRootNavigation } from '../navigation/useRootNavigation';
+import { DoneButton } from './layout/DoneButton';
 
 interface RemotePlaceholderScreenProps {
   resource: 'spot' | 'publicRun';
@@ -21,7 +20,6 @@ export function RemotePlaceholderScreen({
   query,
 }: RemotePlaceholderScreenProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   return (
     <StackScreen title={t(`spots.${resource}.title`)}>
       <SignInGate
@@ -37,7 +35,7 @@ export function RemotePlaceholderScreen({
               title={t(`spots.${resource}.missing`)}
               message={t(`spots.${resource}.missingMessage`)}
             >
-              <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+              <DoneButton />
             </StateCard>
           ) : (
             <RemoteQueryState query={query} />

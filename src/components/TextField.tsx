@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { AppText } from './AppText';
 import { createStylesHook, FONT_FAMILIES, RADIUS, SPACING, useTheme } from '../theme';
+import { FieldError } from './FieldError';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -43,11 +44,7 @@ export function TextField({
         ]}
         {...inputProps}
       />
-      {hasError && (
-        <AppText role="alert" variant="secondary" color="negative">
-          {errorMessage}
-        </AppText>
-      )}
+      {errorMessage ? <FieldError message={errorMessage} /> : null}
       {!hasError && hint !== undefined && (
         <AppText variant="secondary" color="textMuted">
           {hint}
@@ -64,7 +61,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderWidth: 1.5,
-    borderColor: colors.border,
+    borderColor: colors.strongBorder,
     borderRadius: RADIUS.button,
     outlineStyle: 'solid',
     outlineWidth: 0,

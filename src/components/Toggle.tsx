@@ -41,7 +41,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.switchTrack,
+    backgroundColor: colors.strongBorder,
   },
   activeTrack: { backgroundColor: colors.accentFill },
   thumb: {

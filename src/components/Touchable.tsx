@@ -11,13 +11,13 @@ interface TouchableProps extends PressableProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A `Pressable` with the button role and the app's pressed and disabled appearance. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+/** A `Pressable` with the button role and the app's pressed appearance. */
+export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
-      disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+
+      style={({ pressed }) => [style, pressed && styles.pressed]}
       {...pressableProps}
     />
   );
@@ -25,5 +25,4 @@ export function Touchable({ style, disabled, ...pressableProps }: TouchableProps
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.45 },
 });

@@ -4,7 +4,7 @@ import {
   NavigationContainer,
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import type { RootStackParamList } from './routes';
@@ -29,6 +29,13 @@ import { useTheme, type Theme } from '../theme';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
+const SCREEN_OPTIONS: StackNavigationOptions = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+  // The default of 50 points turns a drag from the left end of a slider or chart into a swipe back.
+  gestureResponseDistance: 24,
+};
+
 function createNavigationTheme({ colorScheme, colors }: Theme): NavigationTheme {
   return {
     ...DefaultTheme,
@@ -50,7 +57,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={createNavigationTheme(theme)}>
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="RunDetail" component={RunDetailScreen} />
           <Stack.Screen name="ShareRun" component={ShareRunScreen} />

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import type { TabParamList } from './routes';
 import { AppText } from '../components/AppText';
@@ -10,6 +10,8 @@ import { Touchable } from '../components/Touchable';
 import { createStylesHook, RADIUS, RECORD_BUTTON_OVERHANG, SPACING } from '../theme';
 
 const RECORD_BUTTON_SIZE = 60;
+/** VoiceOver announces tabs only inside a `tabbar`, a role that Android rejects. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Runs: 'route',
   Stats: 'chart-line',
@@ -24,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View
-      role="tablist"
+      accessibilityRole={TAB_BAR_ROLE}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}
     >
       {state.routes.map((route, index) => {

@@ -19,6 +19,7 @@ export function useRecordingOutcomes(): void {
     if (!outcome || !isAppActive) return;
     recording.acknowledgeOutcome(outcome.id);
 
+    // `navigate` would replace the run on a Run Detail that is already open.
     if (outcome.type === 'runSaved') {
       navigation.push('RunDetail', { runId: outcome.runId });
     } else if (outcome.type === 'dayEnded' && outcome.runIds.length > 0) {

@@ -66,7 +66,8 @@ export function DistanceChart({
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // iOS gives `role="slider"` no adjustable trait, so VoiceOver could not move the cursor.
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuetext={cursorText}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { HeaderBar } from './HeaderBar';
 import { Screen } from './Screen';
-import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { useCloseScreen } from '../../navigation/useCloseScreen';
 import { SPACING, TOUCH_TARGET } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -29,7 +29,7 @@ export function StackScreen({
   children,
 }: StackScreenProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const closeScreen = useCloseScreen();
   const heading = (
     <>
       <View style={styles.titleLine}>
@@ -49,13 +49,7 @@ export function StackScreen({
   return (
     <Screen>
       <HeaderBar
-        leading={
-          <IconButton
-            icon="chevron-left"
-            label={t('common.back')}
-            onPress={() => navigation.goBack()}
-          />
-        }
+        leading={<IconButton icon="chevron-left" label={t('common.back')} onPress={closeScreen} />}
         actions={actions}
       >
         {titleEditor ? (

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook, RADIUS, SPACING } from '../../theme';
 
@@ -11,6 +12,8 @@ interface DialogFrameProps {
 
 export function DialogFrame({ onDismiss, children }: DialogFrameProps): ReactElement {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingVertical = Math.max(insets.top, insets.bottom) + SPACING.sm;
   return (
     <Modal
       transparent
@@ -20,7 +23,10 @@ export function DialogFrame({ onDismiss, children }: DialogFrameProps): ReactEle
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          contentContainerStyle={[styles.content, { paddingVertical }]}
+          keyboardShouldPersistTaps="handled"
+        >
           <View style={styles.dialog}>{children}</View>
         </ScrollView>
       </KeyboardAvoidingView>
@@ -35,7 +41,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xxl,
   },
   dialog: {
     width: '100%',

@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
@@ -22,7 +23,16 @@ interface SheetProps {
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} />;
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, styles.backdrop]}
+    />
+  );
 }
 
 /** A bottom sheet that is open while it is mounted. */
@@ -30,9 +40,15 @@ export function Sheet({ title, onClose, hasBackdrop = true, children }: SheetPro
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const modalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => modalRef.current?.present(), []);
+
+  // The sheet is drawn above the navigator, so it would cover the next screen.
+  useEffect(() => {
+    if (!isFocused) onClose();
+  }, [isFocused, onClose]);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
@@ -77,13 +93,14 @@ export function Sheet({ title, onClose, hasBackdrop = true, children }: SheetPro
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  backdrop: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
     boxShadow: `0 -4px 28px ${colors.scrim}`,
   },
-  handle: { width: 40, backgroundColor: colors.switchTrack },
+  handle: { width: 40, backgroundColor: colors.strongBorder },
   content: { paddingHorizontal: SCREEN_MARGIN },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
   title: { flex: 1 },

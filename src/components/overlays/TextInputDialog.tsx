@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,8 +31,9 @@ export function TextInputDialog({
   onClose,
   isSaving,
   errorMessage,
-}: TextInputDialogProps): ReactElement {
+}: TextInputDialogProps): ReactElement | null {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const [text, setText] = useState(initialText);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isValid = isWithinLimit(text, limit);
@@ -40,6 +42,9 @@ export function TextInputDialog({
     setWasSubmitted(true);
     if (isValid) onSubmit(text.trim());
   }
+
+  // A saved run can open above this screen. The dialog returns with its text afterwards.
+  if (!isFocused) return null;
 
   return (
     <DialogFrame onDismiss={onClose}>

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { hideToast, useToastStore, type Toast } from '../../store/toastStore';
@@ -9,8 +9,9 @@ import { AppText } from '../AppText';
 import type { IconName } from '../Icon';
 import { IconChip } from '../IconChip';
 
-const TOAST_DURATION_MS = 5000;
-const TAB_BAR_CLEARANCE = 92;
+const DURATIONS_MS: Record<Toast['tone'], number> = { info: 5000, positive: 3000, negative: 5000 };
+/** Below the header, a toast is clear of the keyboard, of Back and of a screen's main button. */
+const HEADER_CLEARANCE = 68;
 const ICONS: Record<Toast['tone'], IconName> = {
   info: 'info',
   positive: 'check',
@@ -26,7 +27,7 @@ export function ToastHost(): ReactElement | null {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, TOAST_DURATION_MS);
+    const timer = setTimeout(hideToast, DURATIONS_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);
   useEffect(() => hideToast, []);
@@ -34,8 +35,8 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   return (
     <Animated.View
-      entering={FadeInDown}
-      style={[styles.toast, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}
+      entering={FadeInUp}
+      style={[styles.toast, { top: insets.top + HEADER_CLEARANCE }]}
     >
       <View style={styles.iconBackground}>
         <IconChip icon={ICONS[toast.tone]} tone={toast.tone} size={28} />

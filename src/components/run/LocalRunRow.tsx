@@ -21,7 +21,7 @@ export function LocalRunRow({ run, ignoresPress = false }: LocalRunRowProps): Re
   const { formatTime } = useRunDates();
 
   function openRunDetail(): void {
-    if (!ignoresPress) navigation.push('RunDetail', { runId: run.id });
+    if (!ignoresPress) navigation.navigate('RunDetail', { runId: run.id });
   }
 
   return (

@@ -5,23 +5,14 @@ import type { StoredRun } from '../../database/runTypes';
 import { useIsPersonalBest } from '../../hooks/useRuns';
 import { Badge } from '../Badge';
 
-interface RunBadgesProps {
-  run: StoredRun;
-  size?: 'small' | 'large';
-}
-
-export function RunBadges({ run, size }: RunBadgesProps): ReactElement {
+export function RunBadges({ run }: { run: StoredRun }): ReactElement {
   const { t } = useTranslation();
   const isPersonalBest = useIsPersonalBest(run);
   return (
     <>
-      {isPersonalBest && <Badge icon="trophy" label={t('runs.badges.personalBest')} size={size} />}
-      {run.pendingUpload && (
-        <Badge icon="clock" tone="info" label={t('runs.badges.queued')} size={size} />
-      )}
-      {run.uploaded && (
-        <Badge icon="globe" tone="positive" label={t('runs.badges.public')} size={size} />
-      )}
+      {isPersonalBest && <Badge icon="trophy" label={t('runs.badges.personalBest')} />}
+      {run.pendingUpload && <Badge icon="clock" tone="info" label={t('runs.badges.queued')} />}
+      {run.uploaded && <Badge icon="globe" tone="positive" label={t('runs.badges.public')} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { minIndex } from 'd3-array';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +7,7 @@ import { PinSheet } from './PinSheet';
 import { RunFigures } from './RunFigures';
 import { SpeedChartCard } from './SpeedChartCard';
 import { useSpeedRoute } from './useSpeedRoute';
+import { computeDistanceM } from '../../domain/geo';
 import type { Pin, RunSummary, TrackPoint } from '../../domain/run';
 import { findNearestProfilePoint, type ProfilePoint } from '../../domain/trackProfile';
 import { useUnits } from '../../hooks/useSettings';
@@ -34,7 +35,6 @@ export function RunOverview({
 }: RunOverviewProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const isFocused = useIsFocused();
   const { profile, polylines, focusCoordinates } = useSpeedRoute(points);
   const [pinIndex, setPinIndex] = useState<number | null>(null);
   const [cursor, setCursor] = useState<ProfilePoint | null>(null);
@@ -48,6 +48,9 @@ export function RunOverview({
           coordinate: selectedCoordinate,
           icon: 'rider',
           accessibilityLabel: t('runs.chart.cursor'),
+          // On the Google map, this marker receives the taps on a pin that it covers.
+          onPress: () =>
+            setPinIndex(minIndex(pins, (pin) => computeDistanceM(pin, selectedCoordinate))),
         },
       ]
     : [];
@@ -71,7 +74,7 @@ export function RunOverview({
         <SpeedChartCard profile={profile} cursor={cursor} onCursorChange={moveCursor} />
         {children}
       </ScreenScrollView>
-      {pinIndex !== null && isFocused && (
+      {pinIndex !== null && (
         <PinSheet
           pins={pins}
           index={pinIndex}

@@ -48,7 +48,7 @@ it('adds an upload to the open feed', async () => {
   expect(await screen.findByText('Live run')).toBeOnTheScreen();
 });
 
-it('adds an upload that the first response of the feed was too early for', async () => {
+it('adds an upload that arrives during the first feed request', async () => {
   const app = await createSocialApp();
   await renderTab(app, 'Runs');
   app.server.setDelay(500);

@@ -58,7 +58,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,
-    borderColor: colors.border,
+    borderColor: colors.strongBorder,
     borderRadius: RADIUS.button,
     backgroundColor: colors.surface,
   },

@@ -11,6 +11,7 @@ import { describeError } from '../../api/describeError';
 import type { CodeDelivery } from '../../api/types';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { FieldError } from '../../components/FieldError';
 import { FormScrollView } from '../../components/layout/FormScrollView';
 import { useServices } from '../../hooks/useServices';
 import type { Account } from '../../store/sessionStore';
@@ -77,9 +78,13 @@ export function CodeStep({
     >
       <View style={styles.field}>
         <CodeField code={code} hasError={errorMessage !== null} onChange={changeCode} />
-        <AppText role="alert" variant="secondary" color={errorMessage ? 'negative' : 'textMuted'}>
-          {errorMessage ?? hint}
-        </AppText>
+        {errorMessage === null ? (
+          <AppText variant="secondary" color="textMuted">
+            {hint}
+          </AppText>
+        ) : (
+          <FieldError message={errorMessage} />
+        )}
       </View>
       <Button
         label={t('account.code.submit')}

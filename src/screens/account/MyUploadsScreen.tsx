@@ -64,7 +64,7 @@ function UploadRow({ upload }: { upload: Upload }): ReactElement {
           title={upload.name}
           details={joinDetails(formatShortDate(upload), upload.spotName)}
           figure={formatSpeed(upload.maxSpeedMps, units)}
-          onPress={() => navigation.push('PublicRun', { remoteId: upload.remoteId })}
+          onPress={() => navigation.navigate('PublicRun', { remoteId: upload.remoteId })}
         />
       </View>
       <IconButton

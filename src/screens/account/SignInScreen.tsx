@@ -7,15 +7,16 @@ import { EmailStep } from './EmailStep';
 import type { CodeDelivery } from '../../api/types';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { useSession } from '../../hooks/useSession';
-import type { RootScreenProps } from '../../navigation/routes';
+import { useCloseScreen } from '../../navigation/useCloseScreen';
 import type { Account } from '../../store/sessionStore';
 import { showToast } from '../../store/toastStore';
 
 type SignInStep = { name: 'email' | 'displayName' } | { name: 'code'; delivery: CodeDelivery };
 
 /** Signs a rider in, or asks for a missing display name, and returns to the previous screen. */
-export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
+export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { account } = useSession();
   const [email, setEmail] = useState('');
   const [step, setStep] = useState<SignInStep>({ name: account ? 'displayName' : 'email' });
@@ -27,7 +28,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
 
   function finishSignIn(name: string): void {
     showToast(t('account.signedIn', { name }), 'positive');
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   function handleVerified({ displayName }: Account): void {

@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ComparedRunLoader } from './ComparedRunLoader';
 import { FriendRunList } from './picker/FriendRunList';
 import { OwnRunList } from './picker/OwnRunList';
 import { SpotRunList } from './picker/SpotRunList';
 import { StackScreen } from '../../components/layout/StackScreen';
+import { Toolbar } from '../../components/layout/Toolbar';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { RootScreenProps } from '../../navigation/routes';
-import { SCREEN_MARGIN, SPACING } from '../../theme';
 import { formatDuration } from '../../utils/formatTime';
 import { joinDetails } from '../../utils/joinDetails';
 
@@ -31,7 +30,7 @@ export function ComparePickerScreen({
           title={t('compare.picker.title')}
           subtitle={joinDetails(base.riderName, base.name, formatDuration(base.movingTimeS))}
         >
-          <View style={styles.sources}>
+          <Toolbar>
             <SegmentedControl
               label={t('compare.picker.source')}
               options={SOURCES.map((value) => ({
@@ -41,7 +40,7 @@ export function ComparePickerScreen({
               value={source}
               onChange={setSource}
             />
-          </View>
+          </Toolbar>
           <RunList
             base={base}
             onSelect={(other) => navigation.navigate('Compare', { base: route.params.base, other })}
@@ -51,7 +50,3 @@ export function ComparePickerScreen({
     </ComparedRunLoader>
   );
 }
-
-const styles = StyleSheet.create({
-  sources: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md },
-});

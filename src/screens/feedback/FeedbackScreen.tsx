@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FeedbackForm } from './FeedbackForm';
-import { Button } from '../../components/Button';
+import { DoneButton } from '../../components/layout/DoneButton';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { LocalQueryState } from '../../components/LocalQueryState';
@@ -12,7 +12,7 @@ import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
 import { readFeedbackDraft } from '../../services/feedback';
 
-export function FeedbackScreen({ navigation, route }: RootScreenProps<'Feedback'>): ReactElement {
+export function FeedbackScreen({ route }: RootScreenProps<'Feedback'>): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const [isSent, setIsSent] = useState(false);
@@ -35,7 +35,7 @@ export function FeedbackScreen({ navigation, route }: RootScreenProps<'Feedback'
               title={t('feedback.sentTitle')}
               message={t('feedback.sentMessage')}
             >
-              <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+              <DoneButton />
             </StateCard>
           ) : (
             <LocalQueryState query={draftQuery} />

@@ -14,6 +14,7 @@ import { useRemoveUpload } from '../../hooks/useRemoveUpload';
 import { useRunDates } from '../../hooks/useRunDates';
 import { useSession } from '../../hooks/useSession';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useCloseScreen } from '../../navigation/useCloseScreen';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { joinDetails } from '../../utils/joinDetails';
 import { FollowButton } from '../friends/FollowButton';
@@ -37,17 +38,13 @@ function PublicRunView({
 }: LoadedPublicRun): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const closeScreen = useCloseScreen();
   const { account } = useSession();
   const { formatDateTime } = useRunDates();
   const removeUpload = useRemoveUpload();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { remoteId } = run;
   const isOwn = owner.uid === account?.uid;
-
-  function closeScreen(): void {
-    // The rider may have left while the request was running.
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   async function handleRemove(): Promise<void> {
     if (await removeUpload(run)) closeScreen();
@@ -82,7 +79,9 @@ function PublicRunView({
         <Button
           label={t('runs.detail.compare')}
           icon="exchange-alt"
-          onPress={() => navigation.push('ComparePicker', { base: { source: 'public', remoteId } })}
+          onPress={() =>
+            navigation.navigate('ComparePicker', { base: { source: 'public', remoteId } })
+          }
         />
         <RowGroup>
           <RiderRow rider={owner}>

@@ -4,9 +4,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { DayFigures } from './DayFigures';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { CardListItem } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { DoneButton } from '../../components/layout/DoneButton';
 import { useScreenContentStyle } from '../../components/layout/Screen';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackScreen } from '../../components/layout/StackScreen';
@@ -20,20 +20,16 @@ import { useRunsByIds } from '../../hooks/useRuns';
 import type { RootScreenProps } from '../../navigation/routes';
 import { SPACING } from '../../theme';
 
-export function DaySummaryScreen({
-  route,
-  navigation,
-}: RootScreenProps<'DaySummary'>): ReactElement {
+export function DaySummaryScreen({ route }: RootScreenProps<'DaySummary'>): ReactElement {
   const { t } = useTranslation();
   const { formatLongDate } = useRunDates();
   const query = useRunsByIds(route.params.runIds);
   const runs = query.data ?? [];
-  const doneButton = <Button label={t('common.done')} onPress={() => navigation.goBack()} />;
 
   if (runs.length > 0) {
     return (
       <StackScreen title={t('record.day.title')} subtitle={formatLongDate(runs[0])}>
-        <DayRunList runs={runs} doneButton={doneButton} />
+        <DayRunList runs={runs} />
       </StackScreen>
     );
   }
@@ -42,7 +38,7 @@ export function DaySummaryScreen({
       <ScreenScrollView>
         {query.isSuccess ? (
           <StateCard icon="mountain" title={t('record.day.empty')}>
-            {doneButton}
+            <DoneButton />
           </StateCard>
         ) : (
           <LocalQueryState query={query} />
@@ -52,12 +48,7 @@ export function DaySummaryScreen({
   );
 }
 
-interface DayRunListProps {
-  runs: StoredRun[];
-  doneButton: ReactElement;
-}
-
-function DayRunList({ runs, doneButton }: DayRunListProps): ReactElement {
+function DayRunList({ runs }: { runs: StoredRun[] }): ReactElement {
   const { t } = useTranslation();
   const contentStyle = useScreenContentStyle();
   const deleteRun = useDeleteRun();
@@ -89,7 +80,7 @@ function DayRunList({ runs, doneButton }: DayRunListProps): ReactElement {
           <AppText variant="secondary" color="textMuted" align="center">
             {t('record.day.removeHint')}
           </AppText>
-          {doneButton}
+          <DoneButton />
         </View>
       }
     />

@@ -1,8 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 
 import { useRecordingGpsSignal } from './gpsSignal';
 import { LiveMap } from './LiveMap';
@@ -31,7 +30,7 @@ export function LivePanel(): ReactElement {
   return (
     <>
       <StatusHeader status={isPaused ? 'paused' : 'recording'} signal={signal} />
-      <Animated.View entering={FadeIn} style={styles.content}>
+      <View style={styles.content}>
         <WriteFailureBanner />
         {signal.quality === 'lost' && (
           <Banner icon="satellite-dish" message={t('record.gpsWarnings.lost')} />
@@ -39,7 +38,7 @@ export function LivePanel(): ReactElement {
         <SpeedGauge isPaused={isPaused} />
         <LiveFigures />
         <LiveMap />
-      </Animated.View>
+      </View>
       <RecordingControls />
     </>
   );

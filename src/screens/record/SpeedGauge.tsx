@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '../../components/AppText';
+import { FixedFontScaleView } from '../../components/FixedFontScaleView';
 import { convertKmhToMps } from '../../domain/units';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useRecording } from '../../hooks/useRecording';
@@ -81,18 +82,14 @@ export function SpeedGauge({ isPaused }: { isPaused: boolean }): ReactElement {
           strokeWidth={ARC_WIDTH}
         />
       </Svg>
-      <View style={[styles.readout, { transform: [{ scale }] }]}>
-        <AppText
-          variant="liveSpeed"
-          color={isPaused ? 'textMuted' : 'text'}
-          allowFontScaling={false}
-        >
+      <FixedFontScaleView style={[styles.readout, { transform: [{ scale }] }]}>
+        <AppText variant="liveSpeed" color={isPaused ? 'textMuted' : 'text'}>
           {speed.value}
         </AppText>
         <AppText variant="bodyStrong" color={isPaused ? 'info' : 'textMuted'}>
           {isPaused ? t('record.pausedHint') : speed.unit}
         </AppText>
-      </View>
+      </FixedFontScaleView>
     </View>
   );
 }

@@ -10,6 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
+import { FixedFontScaleView } from '../../components/FixedFontScaleView';
 import { useRecording } from '../../hooks/useRecording';
 import { useUnits } from '../../hooks/useSettings';
 import { createStylesHook, RADIUS } from '../../theme';
@@ -38,7 +39,7 @@ export function WaitingRing({ diameter }: { diameter: number }): ReactElement {
   return (
     <View style={[styles.halo, { width: diameter, height: diameter }]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.pulse, pulseStyle]} />
-      <View
+      <FixedFontScaleView
         accessible
         style={[styles.ring, { width: diameter * RING_SCALE, height: diameter * RING_SCALE }]}
       >
@@ -51,7 +52,7 @@ export function WaitingRing({ diameter }: { diameter: number }): ReactElement {
         <AppText variant="secondaryStrong" color="textMuted">
           {startSpeed.unit}
         </AppText>
-      </View>
+      </FixedFontScaleView>
     </View>
   );
 }

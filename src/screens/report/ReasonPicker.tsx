@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { ReportReason } from '../../api/types';
 import { AppText } from '../../components/AppText';
+import { FieldError } from '../../components/FieldError';
 import { RowGroup } from '../../components/Row';
 import { Touchable } from '../../components/Touchable';
 import { createStylesHook, RADIUS, SPACING } from '../../theme';
@@ -37,11 +38,7 @@ export function ReasonPicker({ reason, errorMessage, onChange }: ReasonPickerPro
           </Touchable>
         ))}
       </RowGroup>
-      {errorMessage !== null && (
-        <AppText role="alert" variant="secondary" color="negative">
-          {errorMessage}
-        </AppText>
-      )}
+      {errorMessage !== null && <FieldError message={errorMessage} />}
     </View>
   );
 }

@@ -14,6 +14,7 @@ import { isWithinLimit, type TextLimit } from '../../domain/limits';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useCloseScreen } from '../../navigation/useCloseScreen';
 import { showDialog } from '../../store/dialogStore';
 import { showToast } from '../../store/toastStore';
 
@@ -24,6 +25,7 @@ export function ReportScreen({ route, navigation }: RootScreenProps<'Report'>): 
   const { t } = useTranslation();
   const { api } = useServices();
   const { status } = useSession();
+  const closeScreen = useCloseScreen();
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [details, setDetails] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -51,8 +53,8 @@ export function ReportScreen({ route, navigation }: RootScreenProps<'Report'>): 
 
   // An effect, because the screen can only close after the render that lifts `usePreventRemove`.
   useEffect(() => {
-    if (isSuccess) navigation.goBack();
-  }, [isSuccess, navigation]);
+    if (isSuccess) closeScreen();
+  }, [isSuccess, closeScreen]);
 
   function submitReport(): void {
     setWasSubmitted(true);

@@ -10,9 +10,6 @@ import { PublicUploadCard } from '../upload/PublicUploadCard';
 import { QueuedUploadCard } from '../upload/QueuedUploadCard';
 import { UploadButton } from '../upload/UploadButton';
 
-/** With less room than this beside Share Screenshot, as with large text, the buttons stack. */
-const UPLOAD_BUTTON_MIN_WIDTH = 128;
-
 export function RunActions({ run }: { run: StoredRun }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
@@ -24,19 +21,19 @@ export function RunActions({ run }: { run: StoredRun }): ReactElement {
         label={t('runs.detail.compare')}
         icon="exchange-alt"
         onPress={() =>
-          navigation.push('ComparePicker', { base: { source: 'local', runId: run.id } })
+          navigation.navigate('ComparePicker', { base: { source: 'local', runId: run.id } })
         }
       />
       <View style={styles.row}>
         {!run.pendingUpload && !run.uploaded && (
-          <UploadButton runId={run.id} style={styles.uploadButton} />
+          <UploadButton runId={run.id} style={styles.button} />
         )}
         <Button
           label={t('runs.detail.share')}
           icon="share-alt"
           variant="secondary"
           onPress={() => navigation.navigate('ShareRun', { runId: run.id })}
-          style={styles.shareButton}
+          style={styles.button}
         />
       </View>
     </>
@@ -45,6 +42,5 @@ export function RunActions({ run }: { run: StoredRun }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.md },
-  uploadButton: { flexGrow: 3, flexBasis: UPLOAD_BUTTON_MIN_WIDTH },
-  shareButton: { flexGrow: 1 },
+  button: { flexGrow: 1 },
 });

@@ -41,12 +41,7 @@ function RunDetail({ run, points, pins }: LoadedRun): ReactElement {
         />
       }
     >
-      <RunOverview
-        summary={run}
-        points={points}
-        pins={pins}
-        badges={<RunBadges run={run} size="large" />}
-      >
+      <RunOverview summary={run} points={points} pins={pins} badges={<RunBadges run={run} />}>
         <RunActions run={run} />
       </RunOverview>
       <RunEditor run={run} step={editorStep} onStepChange={setEditorStep} />

@@ -8,7 +8,7 @@ import type { StoredRun } from '../../database/runTypes';
 import { TEXT_LIMITS } from '../../domain/limits';
 import { useDeleteRun } from '../../hooks/useDeleteRun';
 import { useChangeRuns } from '../../hooks/useRuns';
-import { useRootNavigation } from '../../navigation/useRootNavigation';
+import { useCloseScreen } from '../../navigation/useCloseScreen';
 import { useExportRun } from '../gpx/useExportRun';
 
 export type RunEditorStep = 'closed' | 'menu' | 'name' | 'spot' | 'sport';
@@ -22,7 +22,7 @@ interface RunEditorProps {
 /** Run Detail's menu, and the dialogs and sheet that it opens. */
 export function RunEditor({ run, step, onStepChange }: RunEditorProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const closeScreen = useCloseScreen();
   const changeRuns = useChangeRuns();
   const deleteRun = useDeleteRun();
   const exportRun = useExportRun();
@@ -37,9 +37,7 @@ export function RunEditor({ run, step, onStepChange }: RunEditorProps): ReactEle
   }
 
   async function handleDelete(): Promise<void> {
-    const isDeleted = await deleteRun(run);
-    // Deleting the public copy is a request, and the rider can leave the screen before it ends.
-    if (isDeleted && navigation.isFocused()) navigation.goBack();
+    if (await deleteRun(run)) closeScreen();
   }
 
   const menuItems: MenuItem[] = [

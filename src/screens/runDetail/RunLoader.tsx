@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
+import { DoneButton } from '../../components/layout/DoneButton';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { LocalQueryState } from '../../components/LocalQueryState';
 import { StateCard } from '../../components/StateCard';
 import type { StoredRun } from '../../database/runTypes';
 import { useRun, useRunTrack, type RunTrack } from '../../hooks/useRuns';
-import { useRootNavigation } from '../../navigation/useRootNavigation';
 
 export interface LoadedRun extends RunTrack {
   run: StoredRun;
@@ -22,7 +21,6 @@ interface RunLoaderProps {
 /** Renders `children` once a local run and its track are read, and a whole screen until then. */
 export function RunLoader({ runId, children }: RunLoaderProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const runQuery = useRun(runId);
   const trackQuery = useRunTrack(runId);
 
@@ -32,7 +30,7 @@ export function RunLoader({ runId, children }: RunLoaderProps): ReactElement {
       <ScreenScrollView>
         {runQuery.data === null ? (
           <StateCard icon="trash-alt" tone="textMuted" title={t('runs.detail.missing')}>
-            <Button label={t('common.done')} onPress={() => navigation.goBack()} />
+            <DoneButton />
           </StateCard>
         ) : (
           <LocalQueryState query={runQuery.isError ? runQuery : trackQuery} />

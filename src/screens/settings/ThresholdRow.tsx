@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { FieldError } from '../../components/FieldError';
 import type { IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import {
@@ -26,7 +27,7 @@ export function ThresholdRow({ name, icon, tone }: ThresholdRowProps): ReactElem
   const { colors } = useTheme();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
-  const [isRejected, setIsRejected] = useState(false);
+  const [requestedValue, setRequestedValue] = useState(settings[name]);
   const [resetCount, setResetCount] = useState(0);
 
   const title = t(`settings.thresholds.${name}.title`);
@@ -36,16 +37,19 @@ export function ThresholdRow({ name, icon, tone }: ThresholdRowProps): ReactElem
       ? t('common.units.seconds', { value })
       : formatThresholdSpeed(value, settings.units).text;
 
+  function isValidValue(nextValue: number): boolean {
+    return isStopSpeedBelowStartSpeed({ ...settings, [name]: nextValue });
+  }
+
   // Saved on every step, because a screen reader's adjustment has no sliding-complete event.
   function changeValue(nextValue: number): void {
-    const isValid = isStopSpeedBelowStartSpeed({ ...settings, [name]: nextValue });
-    setIsRejected(!isValid);
-    if (isValid) updateSettings({ [name]: nextValue });
+    setRequestedValue(nextValue);
+    if (isValidValue(nextValue)) updateSettings({ [name]: nextValue });
   }
 
   // The slider is uncontrolled, so only a new key returns its thumb to an unchanged value.
-  function resetRejectedThumb(): void {
-    if (isRejected) setResetCount(resetCount + 1);
+  function resetRejectedThumb(finalValue: number): void {
+    if (!isValidValue(finalValue)) setResetCount(resetCount + 1);
   }
 
   return (
@@ -62,8 +66,9 @@ export function ThresholdRow({ name, icon, tone }: ThresholdRowProps): ReactElem
     >
       <Slider
         key={resetCount}
-        aria-label={title}
-        aria-valuetext={valueText}
+        // The native slider ignores `aria-*` props.
+        accessibilityLabel={title}
+        accessibilityValue={{ text: valueText }}
         value={value}
         minimumValue={THRESHOLD_RANGES[name].min}
         maximumValue={THRESHOLD_RANGES[name].max}
@@ -72,15 +77,11 @@ export function ThresholdRow({ name, icon, tone }: ThresholdRowProps): ReactElem
         onValueChange={changeValue}
         onSlidingComplete={resetRejectedThumb}
         minimumTrackTintColor={colors.accentFill}
-        maximumTrackTintColor={colors.switchTrack}
+        maximumTrackTintColor={colors.strongBorder}
         thumbTintColor={colors.accentFill}
         style={styles.slider}
       />
-      {isRejected && (
-        <AppText role="alert" variant="secondaryStrong" color="negative">
-          {t('settings.stopSpeedTooHigh')}
-        </AppText>
-      )}
+      {!isValidValue(requestedValue) && <FieldError message={t('settings.stopSpeedTooHigh')} />}
     </Row>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { FixedFontScaleView } from '../../components/FixedFontScaleView';
 import { RoutePlotMap } from '../../components/map/RoutePlotMap';
 import type { MapProps } from '../../components/map/types';
 import { createUniformPadding } from '../../components/map/viewport';
@@ -59,7 +60,7 @@ export function ShareCard({
           onCaptureReady={onCaptureReady}
         />
       </View>
-      <View style={styles.details}>
+      <FixedFontScaleView style={styles.details}>
         <RunFigures summary={run} badges={<Wordmark variant="headline" />} />
         <View style={[styles.footer, { borderTopColor: colors.border }]}>
           <AppText variant="secondaryStrong" numberOfLines={1} style={styles.spot}>
@@ -69,7 +70,7 @@ export function ShareCard({
             {formatFullRunDate(run)}
           </AppText>
         </View>
-      </View>
+      </FixedFontScaleView>
     </View>
   );
 }

@@ -98,9 +98,10 @@ export const LeaderboardRow = memo(function LeaderboardRow({
   );
 });
 
-const useStyles = createStylesHook(({ tints }) => ({
+const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, padding: SPACING.md },
-  ownRow: { backgroundColor: tints.accent },
+  // Weaker than the accent tint, so that the badge on it keeps a contrast of 4.5:1.
+  ownRow: { backgroundColor: `${colors.accentFill}14` },
   rank: { minWidth: 26, alignItems: 'center' },
   lines: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

@@ -1,6 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { SpotListItem } from '../../api/types';
 import { AppText } from '../../components/AppText';
@@ -10,7 +9,7 @@ import type { MapMarker } from '../../components/map/types';
 import { Touchable } from '../../components/Touchable';
 import type { Coordinate } from '../../domain/geo';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
-import { createStylesHook, RADIUS, SCREEN_MARGIN, SPACING } from '../../theme';
+import { createStylesHook, SCREEN_MARGIN, SPACING, TOUCH_TARGET } from '../../theme';
 
 function SpotCallout({ spot }: { spot: SpotListItem }): ReactElement {
   const { t } = useTranslation();
@@ -22,15 +21,14 @@ function SpotCallout({ spot }: { spot: SpotListItem }): ReactElement {
       onPress={() => navigation.navigate('Spot', { spotId: spot.id })}
       style={styles.callout}
     >
-      <View style={styles.calloutText}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
-          {spot.name}
-        </AppText>
-        <AppText variant="secondary" color="textMuted">
-          {t('common.runCount', { count: spot.runCount })}
-        </AppText>
-      </View>
-      <Icon name="chevron-right" color="accent" size={12} />
+      <Icon name="map-marker-alt" color="onAccentFill" size={14} />
+      <AppText variant="button" color="onAccentFill" numberOfLines={1} style={styles.name}>
+        {spot.name}
+      </AppText>
+      <AppText variant="secondaryStrong" color="onAccentFill">
+        {t('common.runCount', { count: spot.runCount })}
+      </AppText>
+      <Icon name="chevron-right" color="onAccentFill" size={12} />
     </Touchable>
   );
 }
@@ -40,7 +38,7 @@ interface SpotsMapProps {
   riderCoordinate: Coordinate | null;
 }
 
-/** One marker per spot. Pressing a marker toggles a callout that opens the spot. */
+/** One marker per spot. Pressing a marker toggles a callout below the map that opens the spot. */
 export function SpotsMap({ spots, riderCoordinate }: SpotsMapProps): ReactElement {
   const { t } = useTranslation();
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -70,27 +68,21 @@ export function SpotsMap({ spots, riderCoordinate }: SpotsMapProps): ReactElemen
   markers.reverse();
 
   return (
-    <MapPanel polylines={[]} markers={markers} focusCoordinates={focusCoordinates}>
+    <>
+      <MapPanel polylines={[]} markers={markers} focusCoordinates={focusCoordinates} />
       {selectedSpot && <SpotCallout spot={selectedSpot} />}
-    </MapPanel>
+    </>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   callout: {
-    position: 'absolute',
-    right: SCREEN_MARGIN,
-    bottom: SPACING.sm,
-    maxWidth: '62%',
+    minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.lg,
-    paddingHorizontal: 14,
-    paddingVertical: SPACING.sm,
-    borderWidth: 1,
-    borderColor: colors.accentFill,
-    borderRadius: RADIUS.button,
-    backgroundColor: colors.surface,
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    backgroundColor: colors.accentFill,
   },
-  calloutText: { flexShrink: 1 },
+  name: { flex: 1 },
 }));

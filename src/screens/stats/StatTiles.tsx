@@ -92,7 +92,7 @@ function StatTile({ icon, tone, label, value, unit, runId }: StatTileProps): Rea
 
   if (runId === undefined) return <View style={styles.tile}>{card}</View>;
   return (
-    <Touchable onPress={() => navigation.push('RunDetail', { runId })} style={styles.tile}>
+    <Touchable onPress={() => navigation.navigate('RunDetail', { runId })} style={styles.tile}>
       {card}
     </Touchable>
   );

@@ -24,7 +24,9 @@ export function TopSpeedCard({ run }: { run: Run | null }): ReactElement {
 
   return (
     <Touchable
-      onPress={() => (run ? navigation.push('RunDetail', { runId: run.id }) : openTab('Record'))}
+      onPress={() =>
+        run ? navigation.navigate('RunDetail', { runId: run.id }) : openTab('Record')
+      }
     >
       <AccentGradient style={styles.card}>
         <View style={styles.text}>

@@ -20,7 +20,7 @@ export function RankRow({ detail }: { detail: PublicRunDetail }): ReactElement {
   return (
     <Touchable
       aria-label={t('upload.public.openLeaderboard', { rank, spot: spot.name })}
-      onPress={() => navigation.push('Spot', { spotId: spot.id })}
+      onPress={() => navigation.navigate('Spot', { spotId: spot.id })}
       style={styles.row}
     >
       <IconChip icon="medal" size={44} />

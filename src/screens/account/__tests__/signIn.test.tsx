@@ -27,7 +27,7 @@ async function submitEmail(email = 'known@example.com') {
 }
 
 describe('email', () => {
-  it('refuses an invalid address at the field', async () => {
+  it('rejects an invalid address at the field', async () => {
     await submitEmail('known@example');
 
     expect(screen.getByText('Enter a valid email address.')).toBeOnTheScreen();
@@ -67,7 +67,7 @@ describe('code', () => {
     expect(await screen.findByText('Signed in as Known.')).toBeOnTheScreen();
   });
 
-  it('clears a wrong code and says why', async () => {
+  it('clears an incorrect code and shows the error', async () => {
     await submitEmail();
 
     await enterText('Sign-in code', '000000');
@@ -125,7 +125,7 @@ describe('display name', () => {
     expect(screen.getByText('Signed in as New Rider.')).toBeOnTheScreen();
   });
 
-  it('refuses 1 character at the field', async () => {
+  it('rejects 1 character at the field', async () => {
     await enterText('Display name', 'N');
 
     await pressButton('Continue');

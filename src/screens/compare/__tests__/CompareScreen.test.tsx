@@ -8,6 +8,7 @@ import type { MapProps } from '../../../components/map/types';
 import type { NewRun } from '../../../database/runTypes';
 import { computeDistanceM } from '../../../domain/geo';
 import type { UnitSystem } from '../../../domain/units';
+import { invalidateLocalRuns } from '../../../services/queryClient';
 import { DARK_THEME } from '../../../theme';
 
 // Both runs go 500 m north and then 500 m east. Run A is 10 s behind at the corner.
@@ -35,6 +36,7 @@ async function openComparison(other: NewRun = runB, units: UnitSystem = 'metric'
   await pressButton('Compare');
   await pressButton(/^Run B/);
   await screen.findByRole('heading', { name: 'Totals' });
+  return services;
 }
 
 function getMapProps() {
@@ -73,6 +75,15 @@ it('shows speeds in the units of the rider', async () => {
   ).toBeOnTheScreen();
 });
 
+it('shows the deleted state when a compared run is deleted', async () => {
+  const { repositories, queryClient } = await openComparison();
+
+  repositories.runs.deleteRun('Run B');
+  invalidateLocalRuns(queryClient);
+
+  expect(await screen.findByText('This run was deleted.')).toBeOnTheScreen();
+});
+
 it('reverses the result when the runs are swapped', async () => {
   await openComparison();
   expect(screen.getByText('You were 4.0 s faster')).toBeOnTheScreen();
@@ -82,7 +93,7 @@ it('reverses the result when the runs are swapped', async () => {
   expect(screen.getByText('You were 4.0 s slower')).toBeOnTheScreen();
 });
 
-it('says so when the result covers only the shared part', async () => {
+it('shows a note when the result covers only the shared part', async () => {
   await openComparison({ ...runB, points: runB.points.slice(0, 41) });
 
   expect(screen.getByText('Over the 0.40 km that both runs share')).toBeOnTheScreen();
@@ -97,7 +108,7 @@ it.each([
   expect(screen.queryAllByText('Routes barely overlap.')).toHaveLength(warningCount);
 });
 
-it('names no winner between runs on different hills', async () => {
+it('shows no result for runs on different hills', async () => {
   await openComparison(buildNewRun('Run B', { start: { lat: 50.1, lng: -122.95 } }));
 
   expect(screen.queryByText(/^You were|^Dead heat/)).not.toBeOnTheScreen();
@@ -106,16 +117,16 @@ it('names no winner between runs on different hills', async () => {
 describe('the cursor of the gap chart', () => {
   beforeEach(async () => {
     await openComparison();
-    const chart = screen.getByRole('slider', { name: 'Time gap along the run' });
+    const chart = screen.getByRole('adjustable', { name: 'Time gap along the run' });
     fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
     await advanceTime();
   });
 
-  it('gives the gap in words', () => {
+  it('shows the gap as text', () => {
     expect(screen.getByText('1.0 s behind at 0.05 km')).toBeOnTheScreen();
   });
 
-  it('puts both riders on the map at the same instant', () => {
+  it('marks both riders on the map at the same elapsed time', () => {
     const riders = getMapProps()
       .markers.slice(-2)
       .map(({ icon, coordinate }) => ({
@@ -147,11 +158,11 @@ describe('a selected corner', () => {
     expect(screen.getByLabelText(/^Exit, km\/h: Today 50.0, Yesterday 36.0/)).toBeOnTheScreen();
   });
 
-  it('is in the focus of the map', () => {
+  it('sets the focusCoordinates of the map', () => {
     expect(computeFocusRadiusM()).toBeLessThan(30);
   });
 
-  it('gives way to the whole route again', async () => {
+  it('restores the whole route when it is deselected', async () => {
     await pressButton('Show the whole route');
 
     expect(computeFocusRadiusM()).toBeCloseTo(500, 0);

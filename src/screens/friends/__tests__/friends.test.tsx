@@ -48,7 +48,7 @@ it('removes an unfollowed rider from the followed list', async () => {
   expect(await screen.findByText('You don’t follow anyone yet')).toBeOnTheScreen();
 });
 
-it('shows a follow before the server answers', async () => {
+it('shows a follow before the server responds', async () => {
   const app = await createSocialApp();
   await searchRiders(app, 'stra');
   await screen.findByText('Stranger');
@@ -79,7 +79,7 @@ it('sends one trimmed search when typing pauses', async () => {
   expect(search.mock.calls).toEqual([['str', { offset: 0 }]]);
 });
 
-it('says when no name matches', async () => {
+it('shows the empty state when no name matches', async () => {
   await searchRiders(await createSocialApp(), 'nobody');
 
   expect(await screen.findByText('No riders found')).toBeOnTheScreen();

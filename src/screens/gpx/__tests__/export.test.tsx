@@ -70,7 +70,7 @@ describe('GPX export', () => {
     await expectSharedFile('dropline-runs-2.gpx');
   });
 
-  it('says so when there are no runs', async () => {
+  it('shows a toast when there are no runs', async () => {
     await exportFromSettings();
 
     expect(await screen.findByText('There are no runs to export yet.')).toBeOnTheScreen();

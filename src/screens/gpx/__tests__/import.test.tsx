@@ -32,7 +32,7 @@ async function chooseFile(file: PickedFile | null) {
 const listRuns = () => app.services.repositories.runs.listRuns({ offset: 0, limit: 10 }).runs;
 
 describe('GPX import', () => {
-  it('shows what it found before saving', async () => {
+  it('lists the detected runs before saving', async () => {
     await chooseFile(DAY_FILE);
 
     expect(await screen.findAllByRole('checkbox', { checked: true })).toHaveLength(3);
@@ -47,7 +47,7 @@ describe('GPX import', () => {
     expect(await screen.findByText(/^3 runs · 3\.0 km/)).toBeOnTheScreen();
   });
 
-  it('leaves out an unticked run', async () => {
+  it('omits a deselected run', async () => {
     await chooseFile(DAY_FILE);
 
     fireEvent.press((await screen.findAllByRole('checkbox'))[0]);
@@ -85,7 +85,7 @@ describe('GPX import', () => {
     expect(screen.getAllByRole('checkbox')).toHaveLength(2);
   });
 
-  it('says so when the whole file was imported before', async () => {
+  it('shows a message when every run is a duplicate', async () => {
     await chooseFile(DAY_FILE);
     await pressButton('Import 3 runs');
 
@@ -106,13 +106,13 @@ describe('GPX import', () => {
     ).toBeOnTheScreen();
   });
 
-  it('stays ready for a file when the picker is cancelled', async () => {
+  it('stays idle when the picker is cancelled', async () => {
     await chooseFile(null);
 
     expect(screen.getByRole('button', { name: 'Choose a file' })).toBeEnabled();
   });
 
-  it('returns to the start when reading is cancelled', async () => {
+  it('returns to idle when reading is cancelled', async () => {
     let finishReading = (_text: string) => {};
     await chooseFile({
       ...DAY_FILE,

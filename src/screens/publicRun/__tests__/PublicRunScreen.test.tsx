@@ -107,7 +107,7 @@ it('removes an own run from the server', async () => {
   expect(server.state.runs.size).toBe(0);
 });
 
-it('says that a removed run is no longer available', async () => {
+it('shows the not-found state for a removed run', async () => {
   const app = await createSocialApp();
   app.server.addRun(app.uids.friend);
   await renderTab(app, 'Friends');

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import type { AccessScenario } from '../../../../dev/fakes/fakeLocation';
 import { advanceTime, pressButton } from '../../../../dev/testing/interactions';
 import { mockAppState } from '../../../../dev/testing/mockAppState';
 import { createTestApp, renderApp } from '../../../../dev/testing/renderApp';
-import type { AccessScenario } from '../../../../dev/fakes/fakeLocation';
 
 async function pressArm(scenario: AccessScenario) {
   const { platform, services } = await createTestApp();

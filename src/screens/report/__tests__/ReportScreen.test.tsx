@@ -68,7 +68,7 @@ it('requires a reason', async () => {
   expect(server.state.reports).toEqual([]);
 });
 
-it('refuses details of more than 2,000 characters', async () => {
+it('rejects details of more than 2,000 characters', async () => {
   const { server } = await renderRunReport();
   await fillReport('a'.repeat(2001));
 

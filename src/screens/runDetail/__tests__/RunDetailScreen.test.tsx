@@ -34,6 +34,16 @@ describe('pins', () => {
     expect(screen.getByLabelText('Distance 0.50 km')).toBeOnTheScreen();
   });
 
+  it('reopens a pin through the cursor marker that covers it', async () => {
+    await openOneKilometreRun();
+    await pressButton('Pin at 0.50 km');
+    await pressButton('Close');
+
+    await pressButton('Selected position');
+
+    expect(screen.getByLabelText('Distance 0.50 km')).toBeOnTheScreen();
+  });
+
   it('steps to the next pin', async () => {
     await openOneKilometreRun();
     await pressButton('Pin at 0.50 km');
@@ -48,7 +58,7 @@ describe('map and chart', () => {
   it('shows the chart cursor on the map', async () => {
     await openOneKilometreRun();
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { openRunDetail, pressButton, pressControl } from '../../../../dev/testing/interactions';
 import { buildNewRun } from '../../../../dev/testing/newRuns';
@@ -25,6 +26,39 @@ describe('SettingsScreen', () => {
 
     expect(screen.getByText('Stop speed must be below start speed.')).toBeOnTheScreen();
     expect(settingsStore.getState().settings).toMatchObject({ startSpeedKmh: 5, stopSpeedKmh: 2 });
+  });
+
+  it('announces a rejected stopSpeedKmh to screen readers', async () => {
+    await openSettings();
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    moveSlider('Start speed', 5);
+    moveSlider('Stop speed', 5);
+
+    expect(announce).toHaveBeenCalledWith('Stop speed must be below start speed.');
+  });
+
+  it('clears the rejection when startSpeedKmh is raised', async () => {
+    await openSettings();
+    moveSlider('Start speed', 5);
+    moveSlider('Stop speed', 5);
+
+    moveSlider('Start speed', 10);
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('remounts the slider after a tap on a rejected value', async () => {
+    await openSettings();
+    moveSlider('Start speed', 5);
+    const slider = screen.getByLabelText('Stop speed');
+
+    act(() => {
+      fireEvent(slider, 'valueChange', 5);
+      fireEvent(slider, 'slidingComplete', 5);
+    });
+
+    expect(screen.getAllByLabelText('Stop speed').includes(slider)).toBe(false);
   });
 
   it('shows 10 m/s as 22.4 mph in standard units (acceptance check 5)', async () => {

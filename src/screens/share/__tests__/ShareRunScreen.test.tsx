@@ -40,6 +40,14 @@ describe('ShareRunScreen', () => {
     expect(platform.getEvents('share')).toEqual([SHARED_PNG]);
   });
 
+  it('draws the card without the system font scale', async () => {
+    await renderAppWithRuns(buildNewRun('run-1'));
+
+    await pressShareScreenshot();
+
+    expect(screen.getByText('Top speed')).toHaveProp('allowFontScaling', false);
+  });
+
   it('shows an error when the capture fails', async () => {
     const { platform } = await renderAppWithRuns(buildNewRun('run-1'));
     jest.spyOn(platform.sharing, 'captureView').mockRejectedValue(new Error('Capture failed'));

@@ -109,7 +109,7 @@ it('does not pin an own entry that is in view', async () => {
   await expectRows(['Rank 1, You, 36.0 km/h, Record']);
 });
 
-it('says that the spot is gone when its last run is removed', async () => {
+it('shows the not-found state when the last run of the spot is removed', async () => {
   const app = await createSocialApp();
   const { run } = app.server.addRun(app.uids.friend);
   await renderSpot(app);

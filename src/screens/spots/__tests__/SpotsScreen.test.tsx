@@ -54,7 +54,7 @@ describe('Near me', () => {
     expect(app.platform.location.store.getState().wasForegroundRequested).toBe(false);
   });
 
-  it('falls back to the country of the locale and says so', async () => {
+  it('falls back to the country of the locale with a banner', async () => {
     await renderTab(await createAppWithSpots(), 'Spots');
 
     expect(await screen.findByText('Showing spots in Italy')).toBeOnTheScreen();

@@ -124,7 +124,7 @@ describe('queued run', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says when another account queued it', async () => {
+  it('shows a notice when another account queued it', async () => {
     await queueRun(app);
     await signInAs(app, app.server.addRider('Other'));
 
