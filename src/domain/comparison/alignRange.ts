@@ -30,8 +30,13 @@ function createOffsetInterpolator(anchors: readonly Anchor[], isSmoothed: boolea
     odometerM[index] = baseOdometerM;
     offsetsM[index] = otherOdometerM - baseOdometerM;
   });
-  const lengthM = odometerM[odometerM.length - 1] - odometerM[0];
-  return createInterpolator(odometerM, isSmoothed ? smoothOffsets(offsetsM, lengthM) : offsetsM);
+  const getOffsetM = createInterpolator(odometerM, offsetsM);
+  if (!isSmoothed) return getOffsetM;
+
+  const lastIndex = odometerM.length - 1;
+  const lengthM = odometerM[lastIndex] - odometerM[0];
+  const evenOdometerM = odometerM.map((_, index) => odometerM[0] + (lengthM * index) / lastIndex);
+  return createInterpolator(evenOdometerM, smoothOffsets(evenOdometerM.map(getOffsetM), lengthM));
 }
 
 /** From the arrival at `startOdometerM` to the departure from `endOdometerM`. */

@@ -5,8 +5,10 @@ import { MATCH_RADIUS_M } from './candidates';
 import type { Vertex } from './vertices';
 import type { PlanarPoint } from '../geo';
 
+/** Consecutive edges lie together, so one box for several of them makes a much smaller tree. */
+const EDGES_PER_BOX = 4;
 /** Bounds the work per search on a route of many laps. It leaves room for 8 passes or more. */
-const MAX_EDGE_COUNT = 96;
+const MAX_BOX_COUNT = 32;
 
 /** Edge `i` joins vertices `i` and `i + 1`. */
 export interface EdgeIndex {
@@ -17,28 +19,48 @@ export interface EdgeIndex {
   findEdges(position: PlanarPoint, preferredOdometerM: number): number[];
 }
 
-/** `vertices` must hold at least two vertices. */
-export function createEdgeIndex(vertices: readonly Vertex[]): EdgeIndex {
-  const tree = new Flatbush(vertices.length - 1);
-  for (let index = 1; index < vertices.length; index++) {
-    const { x: fromX, y: fromY } = vertices[index - 1];
-    const { x, y } = vertices[index];
-    tree.add(Math.min(fromX, x), Math.min(fromY, y), Math.max(fromX, x), Math.max(fromY, y));
+function buildTree(vertices: readonly Vertex[]): Flatbush {
+  const edgeCount = vertices.length - 1;
+  const tree = new Flatbush(Math.ceil(edgeCount / EDGES_PER_BOX));
+  for (let start = 0; start < edgeCount; start += EDGES_PER_BOX) {
+    let { x: minX, y: minY, x: maxX, y: maxY } = vertices[start];
+    for (let index = start + 1; index <= Math.min(start + EDGES_PER_BOX, edgeCount); index++) {
+      const { x, y } = vertices[index];
+      minX = Math.min(minX, x);
+      minY = Math.min(minY, y);
+      maxX = Math.max(maxX, x);
+      maxY = Math.max(maxY, y);
+    }
+    tree.add(minX, minY, maxX, maxY);
   }
   tree.finish();
-  const bisectOdometer = bisector((edge: number) => vertices[edge].odometerM).left;
+  return tree;
+}
+
+/** `vertices` must hold at least two vertices. */
+export function createEdgeIndex(vertices: readonly Vertex[]): EdgeIndex {
+  const tree = buildTree(vertices);
+  const bisectOdometer = bisector((box: number) => vertices[box * EDGES_PER_BOX].odometerM).left;
+
+  function findBoxes({ x, y }: PlanarPoint, preferredOdometerM: number): number[] {
+    const boxes = tree
+      .search(x - MATCH_RADIUS_M, y - MATCH_RADIUS_M, x + MATCH_RADIUS_M, y + MATCH_RADIUS_M)
+      .sort((first, second) => first - second);
+    if (boxes.length <= MAX_BOX_COUNT) return boxes;
+
+    const centre = bisectOdometer(boxes, preferredOdometerM);
+    const start = Math.max(0, Math.min(boxes.length - MAX_BOX_COUNT, centre - MAX_BOX_COUNT / 2));
+    return boxes.slice(start, start + MAX_BOX_COUNT);
+  }
 
   return {
-    findEdges({ x, y }, preferredOdometerM) {
-      const edges = tree
-        .search(x - MATCH_RADIUS_M, y - MATCH_RADIUS_M, x + MATCH_RADIUS_M, y + MATCH_RADIUS_M)
-        .sort((first, second) => first - second);
-      if (edges.length <= MAX_EDGE_COUNT) return edges;
-
-      const centre = bisectOdometer(edges, preferredOdometerM);
-      const lastStart = edges.length - MAX_EDGE_COUNT;
-      const start = Math.max(0, Math.min(lastStart, centre - MAX_EDGE_COUNT / 2));
-      return edges.slice(start, start + MAX_EDGE_COUNT);
+    findEdges(position, preferredOdometerM) {
+      const edges: number[] = [];
+      for (const box of findBoxes(position, preferredOdometerM)) {
+        const end = Math.min((box + 1) * EDGES_PER_BOX, vertices.length - 1);
+        for (let edge = box * EDGES_PER_BOX; edge < end; edge++) edges.push(edge);
+      }
+      return edges;
     },
   };
 }

@@ -6,8 +6,8 @@ const SMOOTHING_LENGTH_M = 120;
 const MAX_CORRECTION_M = 10;
 
 /**
- * Smooths the differences between two odometers at matches that span `lengthM`. Odometers that come
- * from device speeds differ by an almost constant offset on one road, so what varies is mostly
+ * Smooths the differences between two odometers, sampled evenly across `lengthM`. Odometers that
+ * come from device speeds differ by an almost constant offset on one road, so what varies is mostly
  * position error. The correction tapers to zero at the first and last offsets.
  */
 export function smoothOffsets(offsetsM: Float64Array, lengthM: number): Float64Array {
