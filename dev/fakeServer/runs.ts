@@ -1,3 +1,5 @@
+import { encode } from '@googlemaps/polyline-codec';
+
 import { findCity } from './cities';
 import { rankRuns } from './leaderboards';
 import { publishRunChange } from './live';
@@ -51,7 +53,7 @@ function createRun(state: FakeState, owner: FakeRider, upload: RunUpload): FakeR
     lng,
     startedAt: new Date(t).toISOString(),
     uploadedAt: new Date().toISOString(),
-    thumbnail: createThumbnail(points),
+    thumbnail: encode(createThumbnail(points)),
     trackUrl: `/runs/${remoteId}/track`,
   };
 }

@@ -2,13 +2,11 @@ from datetime import datetime
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from pydantic_core import from_json
-from sqlalchemy import JSON, URL, DateTime, Double, MetaData, Select, Text, func, make_url
+from sqlalchemy import URL, DateTime, Double, MetaData, Select, Text, func, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 from app.config import Settings
-from app.schemas import Coordinate
 
 CONNECT_TIMEOUT_S = 5
 
@@ -16,7 +14,6 @@ AnySelect = Select[*tuple[Any, ...]]
 
 UuidPrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 CreationTime = Annotated[datetime, mapped_column(server_default=func.now())]
-ThumbnailColumn = Annotated[list[Coordinate], mapped_column(JSON)]
 
 
 class Base(DeclarativeBase):
@@ -44,7 +41,6 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_pre_ping=True,
-        json_deserializer=from_json,
         # Parameters hold email addresses and coordinates, which must stay out of logs.
         hide_parameters=True,
         connect_args={

@@ -19,8 +19,11 @@ async def get_resources(connection: HTTPConnection) -> Resources:
 AppResources = Annotated[Resources, Depends(get_resources)]
 
 
-async def get_database(resources: AppResources) -> AsyncIterator[AsyncSession]:
-    async with resources.open_database() as db:
+async def get_database(request: Request, resources: AppResources) -> AsyncIterator[AsyncSession]:
+    """A GET request writes nothing, so it saves the round trips of a transaction."""
+    is_read = request.method == "GET"
+    open_database = resources.open_autocommit_database if is_read else resources.open_database
+    async with open_database() as db:
         yield db
 
 

@@ -22,6 +22,7 @@ class Resources:
 
     settings: Settings
     open_database: async_sessionmaker[AsyncSession]
+    open_autocommit_database: async_sessionmaker[AsyncSession]
     redis: Redis
     rate_limiter: RateLimiter
     task_queue: TaskQueue
@@ -44,6 +45,9 @@ async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
         yield Resources(
             settings=settings,
             open_database=async_sessionmaker(engine, expire_on_commit=False),
+            open_autocommit_database=async_sessionmaker(
+                engine.execution_options(isolation_level="AUTOCOMMIT")
+            ),
             redis=Redis(connection_pool=redis_pool),
             rate_limiter=RateLimiter(redis_pool),
             task_queue=TaskQueue(settings.redis_url),

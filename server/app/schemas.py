@@ -3,16 +3,8 @@
 import unicodedata
 from typing import Annotated
 
-from pydantic import (
-    BaseModel,
-    BeforeValidator,
-    ConfigDict,
-    Field,
-    SkipValidation,
-    StringConstraints,
-)
+from pydantic import BaseModel, BeforeValidator, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
-from typing_extensions import TypedDict
 
 
 class Schema(BaseModel):
@@ -51,17 +43,9 @@ Message = Annotated[
 ]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
+Thumbnail = Annotated[str, Field(description="Simplified route as an encoded polyline.")]
 
 
 class Position(Schema):
     lat: Latitude
     lng: Longitude
-
-
-class Coordinate(TypedDict):
-    lat: float
-    lng: float
-
-
-# The server computed these itself, and a page of rows holds about 2,000 coordinates.
-Thumbnail = SkipValidation[list[Coordinate]]

@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+import polyline
 import pytest
 
 from harness.client import encode_track
@@ -51,11 +52,11 @@ def test_track_url_returns_uploaded_points(rider, other_rider):
 def test_thumbnail_is_simplified_between_track_ends(rider):
     points = generate_points(speed_mps=1, noise_m=3)
 
-    thumbnail = rider.upload_run(points)["thumbnail"]
+    thumbnail = polyline.decode(rider.upload_run(points)["thumbnail"])
 
     assert len(thumbnail) <= 40
-    assert thumbnail[0]["lat"] == pytest.approx(points[0]["lat"], abs=1e-5)
-    assert thumbnail[-1]["lat"] == pytest.approx(points[-1]["lat"], abs=1e-5)
+    assert thumbnail[0] == pytest.approx((points[0]["lat"], points[0]["lng"]), abs=1e-5)
+    assert thumbnail[-1] == pytest.approx((points[-1]["lat"], points[-1]["lng"]), abs=1e-5)
 
 
 def test_concurrent_repeats_of_upload_store_one_run(stack, rider):

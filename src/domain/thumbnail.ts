@@ -1,3 +1,5 @@
+import { decode } from '@googlemaps/polyline-codec';
+
 import type { Coordinate } from './geo';
 import { simplifyRoute } from './simplifyRoute';
 
@@ -10,4 +12,9 @@ export function createThumbnail(route: readonly Coordinate[]): Coordinate[] {
     lat: Number(lat.toFixed(DECIMAL_COUNT)),
     lng: Number(lng.toFixed(DECIMAL_COUNT)),
   }));
+}
+
+/** The server sends each thumbnail as an encoded polyline. */
+export function decodeThumbnail(encodedPolyline: string): Coordinate[] {
+  return decode(encodedPolyline).map(([lat, lng]) => ({ lat, lng }));
 }

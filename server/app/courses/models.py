@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import JSON, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from app.database import Base, ThumbnailColumn, UuidPrimaryKey
+from app.database import Base, UuidPrimaryKey
 from app.runs.models import RunForeignKey
 from app.spots.models import Spot
 
@@ -24,7 +24,7 @@ class Course(Base):
     start_gate_lng: Mapped[float]
     finish_gate_lat: Mapped[float]
     finish_gate_lng: Mapped[float]
-    thumbnail: Mapped[ThumbnailColumn]
+    thumbnail: Mapped[str]
     # Pairs of (lat, lng).
     line: Mapped[list[list[float]]] = mapped_column(JSON)
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from app.database import Base, CreationTime, ThumbnailColumn, UuidPrimaryKey
+from app.database import Base, CreationTime, UuidPrimaryKey
 from app.riders.models import User
 from app.spots.models import Spot
 
@@ -64,4 +64,4 @@ class Run(Base):
     min_lng: Mapped[float]
     max_lat: Mapped[float]
     max_lng: Mapped[float]
-    thumbnail: Mapped[ThumbnailColumn]
+    thumbnail: Mapped[str]

@@ -1,7 +1,7 @@
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from app.database import Base, ThumbnailColumn, UuidPrimaryKey
+from app.database import Base, UuidPrimaryKey
 
 
 class Spot(Base):
@@ -24,7 +24,7 @@ class Spot(Base):
     x_m: Mapped[float]
     y_m: Mapped[float]
     z_m: Mapped[float]
-    thumbnail: Mapped[ThumbnailColumn]
+    thumbnail: Mapped[str]
     run_count: Mapped[int]
     best_time_s: Mapped[float]
     best_speed_mps: Mapped[float]

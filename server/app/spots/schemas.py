@@ -41,7 +41,7 @@ class SpotSummary(CountryFields):
     best_time_s: float
     best_speed_mps: float
     thumbnail: Thumbnail
-    """Simplified route of the spot's first run."""
+    """Simplified route of the spot's first run, as an encoded polyline."""
 
 
 class SpotListItem(SpotSummary):

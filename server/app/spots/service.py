@@ -5,11 +5,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
 from app.courses.models import Course, CourseTime
+from app.database import fetch_rows
 from app.errors import NotFoundError
 from app.runs.models import Run
 from app.spots.models import Spot
 from app.spots.proximity import build_distance_m, build_radius_filter
-from app.spots.schemas import SpotDetail, SpotPage, SpotQuery, SpotScope, SpotSummary
+from app.spots.schemas import SpotDetail, SpotPage, SpotQuery, SpotScope
 
 NEAR_RADIUS_M = 50_000
 MAX_LISTED_COURSE_COUNT = 50
@@ -39,7 +40,10 @@ async def get_spot(db: AsyncSession, spot_id: UUID) -> Spot:
 
 
 async def get_spot_detail(db: AsyncSession, viewer_id: UUID, spot_id: UUID) -> SpotDetail:
-    summary = SpotSummary.model_validate(await get_spot(db, spot_id))
+    course_count = select(func.count()).where(Course.spot_id == spot_id).label("course_count")
+    spot_rows = await fetch_rows(db, select(Spot.__table__, course_count).where(Spot.id == spot_id))
+    if not spot_rows:
+        raise NotFoundError("spot")
     courses = list(
         await db.scalars(
             select(Course)
@@ -53,8 +57,7 @@ async def get_spot_detail(db: AsyncSession, viewer_id: UUID, spot_id: UUID) -> S
     if default_course is not None and default_course not in courses:
         courses.append(default_course)
     return SpotDetail(
-        **dict(summary),
-        course_count=await db.scalar(select(func.count()).where(Course.spot_id == spot_id)),
+        **spot_rows[0],
         courses=courses,
         default_course_id=default_course.id if default_course else None,
     )

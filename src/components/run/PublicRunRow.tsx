@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { RunRow } from './RunRow';
 import type { PublicRun } from '../../api/types';
+import { decodeThumbnail } from '../../domain/thumbnail';
 import { useRunDates } from '../../hooks/useRunDates';
 import { useUnits } from '../../hooks/useSettings';
 import { formatSpeed } from '../../utils/formatMeasurement';
@@ -19,7 +20,7 @@ export function PublicRunRow({ run, onPress, figure }: PublicRunRowProps): React
   const { formatDateTime } = useRunDates();
   return (
     <RunRow
-      thumbnail={run.thumbnail}
+      thumbnail={decodeThumbnail(run.thumbnail)}
       title={run.ownerName}
       details={joinDetails(formatDateTime(run), run.spotName)}
       figure={figure ?? formatSpeed(run.maxSpeedMps, units)}

@@ -10,6 +10,7 @@ import { RemoteList } from '../../components/RemoteList';
 import { RunRow } from '../../components/run/RunRow';
 import { SignInGate } from '../../components/SignInGate';
 import { StateCard } from '../../components/StateCard';
+import { decodeThumbnail } from '../../domain/thumbnail';
 import { useRemoveUpload } from '../../hooks/useRemoveUpload';
 import { useRunDates } from '../../hooks/useRunDates';
 import { useUnits } from '../../hooks/useSettings';
@@ -60,7 +61,7 @@ function UploadRow({ upload }: { upload: Upload }): ReactElement {
     <View style={styles.row}>
       <View style={styles.run}>
         <RunRow
-          thumbnail={upload.thumbnail}
+          thumbnail={decodeThumbnail(upload.thumbnail)}
           title={upload.name}
           details={joinDetails(formatShortDate(upload), upload.spotName)}
           figure={formatSpeed(upload.maxSpeedMps, units)}

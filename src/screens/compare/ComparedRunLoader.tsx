@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ComparedRun } from './comparedRun';
+import { decodeThumbnail } from '../../domain/thumbnail';
 import { useSession } from '../../hooks/useSession';
 import type { RunReference } from '../../navigation/routes';
 import { PublicRunLoader } from '../publicRun/PublicRunLoader';
@@ -22,7 +23,8 @@ export function ComparedRunLoader({ reference, children }: ComparedRunLoaderProp
     <PublicRunLoader remoteId={reference.remoteId}>
       {({ run, points }) => {
         const riderName = run.ownerUid === account?.uid ? null : run.ownerName;
-        return children({ ...run, id: run.remoteId, riderName, points });
+        const thumbnail = decodeThumbnail(run.thumbnail);
+        return children({ ...run, id: run.remoteId, riderName, thumbnail, points });
       }}
     </PublicRunLoader>
   );

@@ -10,6 +10,7 @@ import { IconChip } from '../../components/IconChip';
 import { RouteThumbnail } from '../../components/map/RouteThumbnail';
 import { SPORT_ICONS } from '../../components/run/SportPicker';
 import { Touchable } from '../../components/Touchable';
+import { decodeThumbnail } from '../../domain/thumbnail';
 import { useRunDates } from '../../hooks/useRunDates';
 import { useUnits } from '../../hooks/useSettings';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
@@ -64,7 +65,7 @@ export const FeedCard = memo(function FeedCard({ run }: { run: PublicRun }): Rea
             />
           </View>
         </View>
-        <RouteThumbnail coordinates={run.thumbnail} size={THUMBNAIL_SIZE} />
+        <RouteThumbnail coordinates={decodeThumbnail(run.thumbnail)} size={THUMBNAIL_SIZE} />
       </View>
     </Touchable>
   );

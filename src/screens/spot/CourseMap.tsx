@@ -5,6 +5,7 @@ import type { SpotDetail } from '../../api/types';
 import { MapPanel } from '../../components/map/MapPanel';
 import type { MapMarker } from '../../components/map/types';
 import type { Coordinate } from '../../domain/geo';
+import { decodeThumbnail } from '../../domain/thumbnail';
 import { useTheme } from '../../theme';
 
 const LINE_WIDTH = 4;
@@ -21,7 +22,8 @@ export function CourseMap({ spot, courseId }: CourseMapProps): ReactElement {
   const { colors } = useTheme();
   const routes = useMemo(() => {
     const courses = spot.courses.filter((course) => courseId === null || course.id === courseId);
-    return courses.length > 0 ? courses : [spot];
+    const sources = courses.length > 0 ? courses : [spot];
+    return sources.map(({ id, thumbnail }) => ({ id, thumbnail: decodeThumbnail(thumbnail) }));
   }, [spot, courseId]);
   const focusCoordinates = useMemo(() => routes.flatMap((route) => route.thumbnail), [routes]);
 

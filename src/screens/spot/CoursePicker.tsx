@@ -11,6 +11,7 @@ import { Icon } from '../../components/Icon';
 import { RouteThumbnail } from '../../components/map/RouteThumbnail';
 import { Touchable } from '../../components/Touchable';
 import type { Coordinate } from '../../domain/geo';
+import { decodeThumbnail } from '../../domain/thumbnail';
 import { useUnits } from '../../hooks/useSettings';
 import { createStylesHook, RADIUS } from '../../theme';
 
@@ -70,7 +71,7 @@ export function CoursePicker({ spot, courseId, onChange }: CoursePickerProps): R
   const options: CourseOption[] = [
     ...spot.courses.map((course) => ({
       id: course.id,
-      thumbnail: course.thumbnail,
+      thumbnail: decodeThumbnail(course.thumbnail),
       name: formatCourseName(course, units),
       details: formatCourseDetails(course, units),
     })),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { SpotListItem } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { RunRow } from '../../components/run/RunRow';
+import { decodeThumbnail } from '../../domain/thumbnail';
 import type { UnitSystem } from '../../domain/units';
 import { useUnits } from '../../hooks/useSettings';
 import { i18n } from '../../i18n';
@@ -26,7 +27,7 @@ export function SpotRow({ spot }: { spot: SpotListItem }): ReactElement {
   const units = useUnits();
   return (
     <RunRow
-      thumbnail={spot.thumbnail}
+      thumbnail={decodeThumbnail(spot.thumbnail)}
       title={spot.name}
       details={joinDetails(
         spot.countryName,

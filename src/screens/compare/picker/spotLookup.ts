@@ -3,6 +3,7 @@ import { least } from 'd3-array';
 import type { SpotDetail, SpotListItem } from '../../../api/types';
 import { computeDistanceM, type Coordinate } from '../../../domain/geo';
 import type { Run } from '../../../domain/run';
+import { decodeThumbnail } from '../../../domain/thumbnail';
 
 /** Together, the starts and the finishes may be this share of the run's length apart. */
 const MAX_END_DISTANCE_RATIO = 0.4;
@@ -32,7 +33,7 @@ export function findCourse(
   run: Pick<Run, 'thumbnail' | 'distanceM'>,
 ): Course | undefined {
   const getEndDistanceM = (course: Course): number =>
-    computeEndDistanceM(course.thumbnail, run.thumbnail);
+    computeEndDistanceM(decodeThumbnail(course.thumbnail), run.thumbnail);
   const maxEndDistanceM = MAX_END_DISTANCE_RATIO * run.distanceM;
   return least(
     courses.filter((course) => getEndDistanceM(course) <= maxEndDistanceM),
