@@ -36,6 +36,7 @@ export const upload = {
     rankDescription: 'Top speed at {{spot}}',
     openLeaderboard: '{{rank}}. Open the {{spot}} leaderboard',
     loadingRank: 'Finding its rank…',
+    rankUnavailable: 'No rank to show yet. {{reason}}',
     signIn: 'Sign in to see its rank.',
   },
   remove: {

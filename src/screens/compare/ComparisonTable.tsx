@@ -75,7 +75,7 @@ export function ComparisonTable({ title, labels, rows }: ComparisonTableProps): 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  rowLabel: { flex: 1.25 },
+  rowLabel: { flex: 1.5 },
   cell: { flex: 1 },
   wideCell: { flex: 1.2 },
   value: { letterSpacing: -0.5, fontVariant: ['tabular-nums'] },

@@ -48,7 +48,8 @@ export function PublicUploadCard({ run, remoteId }: PublicUploadCardProps): Reac
 
   function describeMissingRank(): string {
     if (account === null) return t('upload.public.signIn');
-    return error ? describeError(error) : t('upload.public.loadingRank');
+    if (error) return t('upload.public.rankUnavailable', { reason: describeError(error) });
+    return t('upload.public.loadingRank');
   }
 
   return (
