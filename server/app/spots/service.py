@@ -1,12 +1,14 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
 from app.courses.models import Course, CourseTime
 from app.database import fetch_rows
 from app.errors import NotFoundError
+from app.riders.queries import VIEWER_ID
 from app.runs.models import Run
 from app.spots.models import Spot
 from app.spots.proximity import build_distance_m, build_radius_filter
@@ -67,19 +69,23 @@ async def find_default_course(
     db: AsyncSession, viewer_id: UUID, spot_id: UUID, most_ridden_courses: list[Course]
 ) -> Course | None:
     """The longest course of the viewer's latest run at the spot; without a run, the most ridden."""
-    latest_run_id = await db.scalar(
-        select(Run.id)
-        .filter_by(spot_id=spot_id, owner_id=viewer_id)
-        .order_by(Run.started_at.desc())
-        .limit(1)
-    )
-    if latest_run_id is None:
+    rows = await db.execute(select_latest_run(), {"viewer_id": viewer_id, "spot_id": spot_id})
+    latest_run = rows.first()
+    if latest_run is None:
         return next(iter(most_ridden_courses), None)
-    courses = await db.scalars(
-        select(Course)
-        .join(CourseTime)
-        .where(CourseTime.run_id == latest_run_id)
-        .order_by(Course.length_m.desc())
+    _run_id, course = latest_run
+    return course
+
+
+@cache
+def select_latest_run() -> Select[UUID, Course]:
+    """The id of the latest run of `viewer_id` at `spot_id`, and its longest course or null."""
+    return (
+        select(Run.id, Course)
+        .options(defer(Course.line))
+        .outerjoin_from(Run, CourseTime, CourseTime.run_id == Run.id)
+        .outerjoin(Course, Course.id == CourseTime.course_id)
+        .where(Run.spot_id == bindparam("spot_id"), Run.owner_id == VIEWER_ID)
+        .order_by(Run.started_at.desc(), Course.length_m.desc().nulls_last())
         .limit(1)
     )
-    return courses.first()
