@@ -89,7 +89,7 @@ def test_oversized_track_returns_413_naming_limit(rider):
     assert "5 MB" in response.json()["message"]
 
 
-def test_oversized_content_length_is_refused_before_body_is_sent(rider):
+def test_oversized_content_length_is_rejected_before_body_is_sent(rider):
     headers = {
         **rider.headers,
         "Content-Type": "multipart/form-data; boundary=x",

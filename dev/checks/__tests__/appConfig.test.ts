@@ -78,7 +78,7 @@ describe('the native configuration without Maps keys', () => {
     expect(config.entitlements).not.toHaveProperty(['com.apple.developer.default-data-protection']);
   });
 
-  it('tells the app that neither platform has a key', () => {
+  it('sets hasGoogleMapsKey to false for both platforms', () => {
     expect(config.extra.hasGoogleMapsKey).toEqual({ ios: false, android: false });
   });
 });
@@ -88,11 +88,11 @@ describe('the native configuration with Maps keys', () => {
     config = introspectConfig({ ios: 'ios-key', android: 'android-key' });
   });
 
-  it('gives each platform its own key', () => {
+  it('configures a separate key for each platform', () => {
     expect([config.infoPlist.GMSApiKey, config.androidMapsKey]).toEqual(['ios-key', 'android-key']);
   });
 
-  it('tells the app that both platforms have a key', () => {
+  it('sets hasGoogleMapsKey to true for both platforms', () => {
     expect(config.extra.hasGoogleMapsKey).toEqual({ ios: true, android: true });
   });
 });

@@ -33,7 +33,7 @@ describe('simulateRide', () => {
     expect(motion[130].speedMps).toBeLessThan(motion[70].speedMps / 2);
   });
 
-  it('stands still for the duration of a stop', () => {
+  it('is stationary for the duration of a stop', () => {
     const { groundTruth } = simulateRide(course, { stops: [{ distanceM: 500, durationS: 12 }] });
 
     expect(groundTruth.filter((state) => state.distanceM === 500)).toHaveLength(12);

@@ -6,7 +6,7 @@ import { createRepositories } from '../repositories';
 
 const ADD_COLUMN = "ALTER TABLE runs ADD COLUMN note TEXT DEFAULT 'none'";
 
-it('brings an empty database to the latest version', async () => {
+it('migrates an empty database to the latest version', async () => {
   const database = await createSqliteDatabase();
 
   migrateDatabase(database);
@@ -41,7 +41,7 @@ it('rolls back a migration that fails half way', async () => {
   expect(Buffer.compare(database.exportBytes(), bytes)).toBe(0);
 });
 
-it('refuses a database from a newer release without changing it', async () => {
+it('rejects a database from a newer release without changing it', async () => {
   const { database } = await createRepositoriesWithRuns(buildNewRun('a'));
   migrateDatabase(database, [...MIGRATIONS, ADD_COLUMN]);
   const bytes = database.exportBytes();

@@ -45,7 +45,7 @@ describe('lists', () => {
     ]);
   });
 
-  it('puts comparison candidates on the same hill before newer ones', () => {
+  it('sorts comparison candidates on the same hill before newer ones', () => {
     const [base] = runs.getRunsByIds(['longest']);
 
     expect(runs.listComparisonCandidates(base, { offset: 0, limit: 10 }).runs).toMatchObject([
@@ -96,14 +96,14 @@ describe('totals', () => {
     });
   });
 
-  it('leaves runs before sinceTimestampMs out of the stats', () => {
+  it('excludes runs before sinceTimestampMs from the stats', () => {
     expect(runs.getStats(Date.parse('2026-06-02T10:00Z'))).toMatchObject({
       runCount: 2,
       topSpeedRun: { id: 'elsewhere' },
     });
   });
 
-  it('gives zeroed stats for a period without runs', () => {
+  it('returns zeroed stats for a period without runs', () => {
     expect(runs.getStats(Date.parse('2027-01-01T00:00Z'))).toEqual({
       runCount: 0,
       distanceM: 0,

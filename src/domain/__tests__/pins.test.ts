@@ -8,7 +8,7 @@ function computePhasePins(...phases: TrackPhase[]) {
   return computePins(convertToTrackPoints(buildPhaseTrack(phases)));
 }
 
-it('places 6 pins on a 1 km run (acceptance check 6)', () => {
+it('creates 6 pins on a 1 km run (acceptance check 6)', () => {
   const distancesM = computePhasePins(rideFor(100)).map((pin) => pin.cumDistanceM);
 
   expect(distancesM).toEqual([0, 250, 500, 750, 1000, expect.closeTo(1000)]);
@@ -17,7 +17,7 @@ it('places 6 pins on a 1 km run (acceptance check 6)', () => {
 it.each([
   [999.6, 6],
   [999.4, 5],
-])('gives a run of %d m %i pins', (distanceM, pinCount) => {
+])('maps a run of %d m to %i pins', (distanceM, pinCount) => {
   expect(computePhasePins(rideFor(100, { speedKmh: distanceM * 0.036 }))).toHaveLength(pinCount);
 });
 
@@ -28,7 +28,7 @@ it('interpolates the position and time of a pin between two points', () => {
   expect(pin.elapsedS).toBeCloseTo(12.5);
 });
 
-it('gives each pin the speeds up to that pin', () => {
+it('computes the speeds of each pin from the points up to it', () => {
   const pins = computePhasePins(rideFor(30), rideFor(20, { speedKmh: 72 }));
 
   expect(pins.slice(1, 3)).toMatchObject([

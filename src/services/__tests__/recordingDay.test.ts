@@ -48,7 +48,7 @@ describe('Ride all day', () => {
     expect(harness.listSavedRuns()).toMatchObject([{ id: 'run-1' }, { id: 'run-2' }]);
   });
 
-  it('leaves a deleted run out of the totals after reloadDay', () => {
+  it('excludes a deleted run from the totals after reloadDay', () => {
     harness.repositories.runs.deleteRun('run-1');
 
     harness.service.reloadDay();

@@ -95,7 +95,7 @@ describe('climb', () => {
     expect(harness.getSnapshot()).toMatchObject({ status: 'waiting', isSkippingClimb: true });
   });
 
-  it('gives way to recording once the descent has dropped 5 m', () => {
+  it('changes to recording once the descent has dropped 5 m', () => {
     harness.deliverFixes(buildPhaseTrack([climbBy(35, 18), descendBy(10)]));
 
     expect(harness.getSnapshot()).toMatchObject({ status: 'recording', isSkippingClimb: false });

@@ -52,7 +52,7 @@ describe('any two runs', () => {
     });
   });
 
-  it('give the opposite result when swapped', () => {
+  it('return the opposite result when swapped', () => {
     assertForAnyPair((base, other) => {
       expect(compareRuns(base, other).timeDifferenceS).toBeCloseTo(
         -compareRuns(other, base).timeDifferenceS,

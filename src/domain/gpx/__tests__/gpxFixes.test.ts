@@ -30,7 +30,7 @@ describe('speeds', () => {
     expect(parseTracks(track).filter((fix) => fix.speedMps !== null)).toEqual([]);
   });
 
-  it('judges each track on its own', () => {
+  it('validates each track separately', () => {
     const mphTrack = DESCENT.slice(50).map((fix) => ({ ...fix, speedMps: 22.37 }));
 
     const fixes = parseTracks(DESCENT.slice(0, 50), mphTrack);

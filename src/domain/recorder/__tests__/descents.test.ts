@@ -34,19 +34,19 @@ describe('Auto Stop', () => {
     expect(recordDistancesM([rideFor(30), STOP], AUTO_STOP)).toEqual([300]);
   });
 
-  it('leaves out a shuttle ride before the descent', () => {
+  it('excludes a shuttle ride before the descent', () => {
     const phases = [climbBy(100, SHUTTLE_KMH), STOP, descendBy(80), STOP];
 
     expect(recordDistancesM(phases, AUTO_STOP)).toEqual([800]);
   });
 
-  it('leaves out a level drive between the climb and the descent', () => {
+  it('excludes a level drive between the climb and the descent', () => {
     const phases = [climbBy(100, SHUTTLE_KMH), STOP, rideFor(30), STOP, descendBy(80), STOP];
 
     expect(recordDistancesM(phases, AUTO_STOP)).toEqual([800]);
   });
 
-  it('leaves out a chairlift that the rider boards without stopping', () => {
+  it('excludes a chairlift that the rider boards without stopping', () => {
     expect(recordDistancesM([descendBy(80), climbBy(80, CHAIRLIFT_KMH)], AUTO_STOP)).toEqual([
       expect.closeTo(800, -1),
     ]);
@@ -99,7 +99,7 @@ describe('Ride all day', () => {
     expect(recordDistancesM(phases, ALL_DAY)).toEqual([800]);
   });
 
-  it('leaves out a dip of under 20 m in the shuttle road', () => {
+  it('excludes a dip of under 20 m in the shuttle road', () => {
     const phases = [
       climbBy(50, SHUTTLE_KMH),
       { ...descendBy(15), headingDegrees: 180 },
@@ -109,27 +109,27 @@ describe('Ride all day', () => {
     expect(recordDistancesM(phases, ALL_DAY)).toEqual([]);
   });
 
-  it('leaves out a shuttle road that passes just below the end of the trail', () => {
+  it('excludes a shuttle road that passes just below the end of the trail', () => {
     const valleyRoad = rideFor(60, { climbRateMps: -0.05 });
     const phases = [descendBy(100), STOP, valleyRoad, climbBy(100, SHUTTLE_KMH)];
 
     expect(recordDistancesM(phases, ALL_DAY)).toEqual([1000]);
   });
 
-  it('leaves out a shuttle road that passes just above the start of the trail', () => {
+  it('excludes a shuttle road that passes just above the start of the trail', () => {
     const ridgeRoad = rideFor(60, { climbRateMps: -0.05 });
     const phases = [climbBy(100, SHUTTLE_KMH), ridgeRoad, STOP, descendBy(100)];
 
     expect(recordDistancesM(phases, ALL_DAY)).toEqual([1000]);
   });
 
-  it('leaves out a shuttle road that descends 15 m after a long stop at the bottom', () => {
+  it('excludes a shuttle road that descends 15 m after a long stop at the bottom', () => {
     const phases = [descendBy(200), standFor(180), SHUTTLE_ROAD, climbBy(215, SHUTTLE_KMH)];
 
     expect(recordDistancesM(phases, ALL_DAY)).toEqual([2000]);
   });
 
-  it('leaves out a shuttle road that descends 15 m to a long stop at the top', () => {
+  it('excludes a shuttle road that descends 15 m to a long stop at the top', () => {
     const phases = [climbBy(215, SHUTTLE_KMH), SHUTTLE_ROAD, standFor(180), descendBy(200)];
 
     expect(recordDistancesM(phases, ALL_DAY)).toEqual([2000]);
@@ -141,7 +141,7 @@ describe('Ride all day', () => {
     expect(recordDistancesM(phases, ALL_DAY)).toEqual([2150]);
   });
 
-  it('leaves out an abandoned attempt that the rider walks back from', () => {
+  it('excludes an abandoned attempt that the rider walks back from', () => {
     const phases = [
       rideFor(8, { climbRateMps: -2 }),
       STOP,

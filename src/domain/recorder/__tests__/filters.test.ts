@@ -67,7 +67,7 @@ it('accepts 3 rejected fixes that agree as a new segment', () => {
   ]);
 });
 
-it('leaves out a wrong first fix', () => {
+it('excludes a wrong first fix', () => {
   const fixes = buildFixes();
   fixes[0].lat = 47;
 

@@ -113,7 +113,7 @@ describe('stop trigger', () => {
     expect(recordSegmentSpans(fixes, 'auto')).toEqual([[0, 50]]);
   });
 
-  it('leaves an incomplete hold out of a finished run', () => {
+  it('excludes an incomplete hold from a finished run', () => {
     expect(recordSegmentSpans(buildPhaseTrack([rideFor(10), standFor(4)]))).toEqual([[0, 11]]);
   });
 });

@@ -11,7 +11,7 @@ describe('computeRegion', () => {
     expect(region.longitudeDelta).toBeCloseTo(0.04, 6);
   });
 
-  it('gives a single coordinate the minimum span', () => {
+  it('applies the minimum span to a single coordinate', () => {
     expect(computeRegion([{ lat: 46, lng: 10 }])).toEqual({
       latitude: 46,
       longitude: 10,

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { FAKE_SIGN_IN_CODE } from '../../../../dev/fakeServer/accounts';
 import { advanceTime, openRunDetail, pressButton } from '../../../../dev/testing/interactions';
@@ -34,7 +34,7 @@ describe('email', () => {
   });
 
   it('names the cause when the request fails', async () => {
-    setOnline(app, false);
+    act(() => setOnline(app, false));
 
     await submitEmail();
 

@@ -27,7 +27,7 @@ it('links the local run to its public copy', async () => {
   });
 });
 
-it('gives one public run when the response is lost after the server stored it', async () => {
+it('stores one public run when the response is lost after the server stored it', async () => {
   app.server.loseNextResponse('uploadRun');
   await uploadRun(app);
   expect(getUploadState(app)).toBe('queued');
@@ -41,7 +41,7 @@ it('gives one public run when the response is lost after the server stored it', 
 it.each([
   ['before the request arrives', 'unreachable', []],
   ['after the server stored the run', null, ['Run A']],
-] as const)('gives one public run after a kill %s', async (_, failureCode, namesAtKill) => {
+] as const)('stores one public run after a kill %s', async (_, failureCode, namesAtKill) => {
   app.server.setDelay(1000);
   app.server.setFailure(failureCode);
   void uploadRun(app);
