@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,47 +19,44 @@ import { useSettings } from '../../hooks/useSettings';
 import { isLocationProblem } from '../../services/locationAccess';
 import { SPACING } from '../../theme';
 
-export function IdlePanel(): ReactElement {
-  const { defaultMode } = useSettings();
-  return (
-    <>
-      <BrandHeader />
-      <ArmForm key={defaultMode} initialMode={defaultMode} />
-    </>
-  );
+interface IdlePanelProps {
+  mode: RecordingMode;
+  onModeChange: (mode: RecordingMode) => void;
 }
 
-function ArmForm({ initialMode }: { initialMode: RecordingMode }): ReactElement {
+export function IdlePanel({ mode, onModeChange }: IdlePanelProps): ReactElement {
   const { t } = useTranslation();
   const { autoRearm } = useSettings();
-  const [mode, setMode] = useState(initialMode);
   const { readiness, isArming, armRecorder } = useArming();
   const signal = useIdleGpsSignal(readiness === 'ready' || readiness === 'needsBackground');
   const isBlocked = isLocationProblem(readiness);
 
   return (
-    <ScreenScrollView>
-      <WriteFailureBanner />
-      {isBlocked && <LocationBanner problem={readiness} />}
-      <ModeControl label={t('record.mode')} mode={mode} onChange={setMode} />
-      <AppText variant="secondary" color="textMuted" align="center">
-        {t(`record.modeHints.${autoRearm && mode === 'auto' ? 'allDay' : mode}`)}
-      </AppText>
-      <View style={styles.stage}>
-        <DialFrame>
-          {(diameter) => (
-            <ArmButton
-              diameter={diameter}
-              isBlocked={isBlocked}
-              isBusy={isArming}
-              onPress={() => armRecorder(mode)}
-            />
-          )}
-        </DialFrame>
-        <GpsBadge signal={isBlocked ? { quality: 'off' } : signal} />
-      </View>
-      <RideOptions mode={mode} />
-    </ScreenScrollView>
+    <>
+      <BrandHeader />
+      <ScreenScrollView>
+        <WriteFailureBanner />
+        {isBlocked && <LocationBanner problem={readiness} />}
+        <ModeControl label={t('record.mode')} mode={mode} onChange={onModeChange} />
+        <AppText variant="secondary" color="textMuted" align="center">
+          {t(`record.modeHints.${autoRearm && mode === 'auto' ? 'allDay' : mode}`)}
+        </AppText>
+        <View style={styles.stage}>
+          <DialFrame>
+            {(diameter) => (
+              <ArmButton
+                diameter={diameter}
+                isBlocked={isBlocked}
+                isBusy={isArming}
+                onPress={() => armRecorder(mode)}
+              />
+            )}
+          </DialFrame>
+          <GpsBadge signal={isBlocked ? { quality: 'off' } : signal} />
+        </View>
+        <RideOptions mode={mode} />
+      </ScreenScrollView>
+    </>
   );
 }
 

@@ -1,26 +1,37 @@
-import type { ComponentType, ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { IdlePanel } from './IdlePanel';
 import { InterruptedPanel } from './InterruptedPanel';
 import { LivePanel } from './LivePanel';
 import { WaitingPanel } from './WaitingPanel';
 import { Screen } from '../../components/layout/Screen';
+import type { RecordingMode } from '../../domain/run';
 import { useRecording } from '../../hooks/useRecording';
-import type { RecordingSnapshot } from '../../store/recordingStore';
-
-const PANELS: Record<RecordingSnapshot['status'], ComponentType> = {
-  idle: IdlePanel,
-  waiting: WaitingPanel,
-  recording: LivePanel,
-  paused: LivePanel,
-  interrupted: InterruptedPanel,
-};
+import { useSettings } from '../../hooks/useSettings';
 
 export function RecordScreen(): ReactElement {
-  const Panel = PANELS[useRecording((snapshot) => snapshot.status)];
+  const { defaultMode } = useSettings();
   return (
     <Screen hasTabBar>
-      <Panel />
+      <StatusPanel key={defaultMode} initialMode={defaultMode} />
     </Screen>
   );
+}
+
+/** Holds the selected mode, so that it outlives `IdlePanel` and applies to the next run too. */
+function StatusPanel({ initialMode }: { initialMode: RecordingMode }): ReactElement {
+  const status = useRecording((snapshot) => snapshot.status);
+  const [mode, setMode] = useState(initialMode);
+
+  switch (status) {
+    case 'idle':
+      return <IdlePanel mode={mode} onModeChange={setMode} />;
+    case 'waiting':
+      return <WaitingPanel />;
+    case 'recording':
+    case 'paused':
+      return <LivePanel />;
+    case 'interrupted':
+      return <InterruptedPanel />;
+  }
 }

@@ -64,6 +64,16 @@ describe('Manual Stop', () => {
     expect(await screen.findByRole('button', { name: 'Share Screenshot' })).toBeOnTheScreen();
   });
 
+  it('stays selected for the next run', async () => {
+    const { deliverPhases } = await renderArmedApp('manual');
+    await deliverPhases(rideFor(30));
+
+    await pressButton('Finish');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('radio', { name: 'Manual Stop' })).toBeChecked();
+  });
+
   it('plays haptic feedback on Arm and on Finish', async () => {
     const { deliverPhases, platform } = await renderArmedApp('manual');
     await deliverPhases(rideFor(30));
