@@ -11,7 +11,8 @@ from harness.databases import SERVER_DIRECTORY
 HOST = "127.0.0.1"
 POLL_INTERVAL_S = 0.02
 START_TIMEOUT_S = 120
-STOP_TIMEOUT_S = 30
+# On shutdown, a Celery pool process waits up to 30 s for the worker to read its last result.
+STOP_TIMEOUT_S = 120
 
 ResultT = TypeVar("ResultT")
 
